@@ -1,0 +1,35 @@
+import { MAX_REMINDER_COUNT } from './limits';
+
+export const PRESET_REMINDER_KINDS = ['sameDay', 'hourBefore', 'dayBefore', 'weekBefore'];
+export const DEFAULT_REMINDER = { kind: 'sameDay', days: null };
+
+const PRESET_OFFSET_DAYS = { sameDay: 0, hourBefore: 0, dayBefore: 1, weekBefore: 7 };
+
+export function getOffsetDays({ kind, days }) {
+  return kind === 'customDays' ? days : PRESET_OFFSET_DAYS[kind];
+}
+
+/** The nominal offset, for ordering and for finding duplicates. It ignores clock changes. */
+export function getOffsetHours(reminder) {
+  return reminder.kind === 'hourBefore' ? 1 : getOffsetDays(reminder) * 24;
+}
+
+export function hasSameOffset(first, second) {
+  return getOffsetHours(first) === getOffsetHours(second);
+}
+
+function compareReminders(first, second) {
+  return getOffsetHours(first) - getOffsetHours(second) || (first.id < second.id ? -1 : 1);
+}
+
+/**
+ * Returns the reminders in effect for a record, by ascending offset. Rows merged from several
+ * devices can repeat an offset or exceed the limit; every device selects the same ones.
+ */
+export function getActiveReminders({ event, reminders }) {
+  return reminders
+    .filter(({ deleted, kind }) => !deleted && (kind !== 'hourBefore' || event.time !== null))
+    .sort(compareReminders)
+    .filter((reminder, index, sorted) => index === 0 || !hasSameOffset(reminder, sorted[index - 1]))
+    .slice(0, MAX_REMINDER_COUNT);
+}
