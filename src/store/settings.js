@@ -1,0 +1,59 @@
+import pLimit from 'p-limit';
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+
+import { settingsSchema } from '../domain/schemas';
+import { encodeValue, readValues } from './storageFormat';
+import { SETTING_KEY_PREFIX } from './storageKeys';
+
+export const DEFAULT_SETTINGS = {
+  language: 'system',
+  theme: 'system',
+  defaultReminderTime: '09:00',
+  syncEnabled: false,
+  lastSyncAt: null,
+  widgetEventId: null,
+};
+
+const SETTING_NAMES = Object.keys(DEFAULT_SETTINGS);
+const changesSchema = v.partial(v.strictObject(settingsSchema.entries));
+
+export function toSettingEntries(settings) {
+  return Object.entries(settings).map(([name, value]) => [
+    SETTING_KEY_PREFIX + name,
+    encodeValue(value),
+  ]);
+}
+
+/**
+ * Each setting has its own storage key. An unreadable one takes its default, and stays in storage
+ * until that setting is changed.
+ */
+export function createSettingsStore({ storage }) {
+  const enqueueAction = pLimit(1);
+
+  return createStore((setState) => ({
+    ...DEFAULT_SETTINGS,
+
+    loadSettings: () =>
+      enqueueAction(async () => {
+        const { values } = await readValues(storage, SETTING_KEY_PREFIX, v.unknown());
+        const validNames = SETTING_NAMES.filter((name) =>
+          v.is(settingsSchema.entries[name], values.get(name)),
+        );
+        setState(Object.fromEntries(validNames.map((name) => [name, values.get(name)])));
+      }),
+
+    updateSettings: (changes) =>
+      enqueueAction(async () => {
+        await storage.setItems(toSettingEntries(v.parse(changesSchema, changes)));
+        setState(changes);
+      }),
+
+    eraseSettings: () =>
+      enqueueAction(async () => {
+        await storage.removeItems(SETTING_NAMES.map((name) => SETTING_KEY_PREFIX + name));
+        setState(DEFAULT_SETTINGS);
+      }),
+  }));
+}
