@@ -1,0 +1,70 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { RADII } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconCircle } from './IconCircle';
+import { Overlay } from './Overlay';
+
+/** Confirms a destructive action. `children` appear between the body and the buttons. */
+export function Dialog({
+  isVisible,
+  icon,
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const { colors } = useTheme();
+  const { getText } = useTranslator();
+
+  return (
+    <Overlay isVisible={isVisible} onClose={onCancel} style={styles.overlay}>
+      <View
+        style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <IconCircle icon={icon} size={56} tone="danger" />
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          <AppText color={colors.secondaryText} align="center" style={styles.body}>
+            {body}
+          </AppText>
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? getText('common.cancel')}
+            onPress={onCancel}
+            style={styles.action}
+          />
+          <Button variant="danger" label={confirmLabel} onPress={onConfirm} style={styles.action} />
+        </View>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { alignItems: 'center', justifyContent: 'center', padding: 20 },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    maxHeight: '88%',
+    gap: 20,
+    padding: 20,
+    borderRadius: RADII.hero,
+    borderWidth: 1,
+  },
+  content: { alignItems: 'center', gap: 12, paddingTop: 4 },
+  body: { alignSelf: 'stretch' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
+});

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { SIZES } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Touchable } from './Touchable';
+
+/**
+ * A row of a `RowGroup`. With `onPress` it is a button with a chevron; otherwise `accessory` can
+ * hold a control. `value` moves below `label` when both do not fit on one line.
+ */
+export function ListRow({
+  icon,
+  label,
+  caption,
+  value,
+  accessory,
+  tone = 'neutral',
+  onPress,
+  ...props
+}) {
+  const { colors } = useTheme();
+  const isDanger = tone === 'danger';
+
+  const content = (
+    <>
+      <IconCircle icon={icon} tone={tone} />
+      <View style={styles.texts}>
+        <View style={styles.labelLine}>
+          <AppText color={isDanger ? colors.danger : colors.text} style={styles.text}>
+            {label}
+          </AppText>
+          {Boolean(value) && (
+            <AppText variant="small" color={colors.secondaryText} style={styles.text}>
+              {value}
+            </AppText>
+          )}
+        </View>
+        {Boolean(caption) && (
+          <AppText variant="caption" color={colors.secondaryText}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+
+  if (onPress === undefined) {
+    return (
+      <View accessible={accessory === undefined} style={styles.row} {...props}>
+        {content}
+        {accessory}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={[label, value, caption].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+      {...props}
+    >
+      {content}
+      {!isDanger && <Icon name="chevron-forward" size={18} color={colors.secondaryText} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZES.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 8,
+  },
+  texts: { flex: 1 },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  text: { maxWidth: '100%' },
+});

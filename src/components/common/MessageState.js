@@ -1,0 +1,48 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+import { IconCircle } from './IconCircle';
+import { Rings } from './Rings';
+
+/**
+ * An empty or error state that fills its parent: `illustration` or a ringed `icon`, a title, a
+ * body, and `children` as its buttons.
+ */
+export function MessageState({ icon, tone = 'accent', illustration, title, body, children }) {
+  const { colors } = useTheme();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {illustration ?? (
+        <Rings radii={[58, 78]} color={colors.border}>
+          <IconCircle icon={icon} size={80} tone={tone} />
+        </Rings>
+      )}
+      <View style={styles.block}>
+        <AppText role="heading" variant="title" align="center">
+          {title}
+        </AppText>
+        <AppText color={colors.secondaryText} align="center">
+          {body}
+        </AppText>
+      </View>
+      {children && <View style={styles.block}>{children}</View>}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    padding: 24,
+    paddingBottom: 48,
+  },
+  block: { width: '100%', maxWidth: 320, gap: 10 },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { toLatinDigits } from '../../domain/text';
+import { useTranslator } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { SIZES } from '../../theme/layout';
+import { TextField } from './TextField';
+
+const BASE_WIDTH = 96;
+
+/** A short field that accepts any digits and shows them in the language's numerals. */
+export function NumberField({ value, onChangeText, ...props }) {
+  const { colors, fontScale } = useTheme();
+  const { formatNumber } = useTranslator();
+
+  return (
+    <TextField
+      {...props}
+      value={formatNumber(value)}
+      onChangeText={(text) => onChangeText(toLatinDigits(text))}
+      inputMode="numeric"
+      returnKeyType="done"
+      style={[styles.field, { width: BASE_WIDTH * fontScale, backgroundColor: colors.background }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: '100%',
+    paddingHorizontal: 4,
+    textAlign: 'center',
+  },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from './AppText';
+
+export function SectionLabel({ style, children }) {
+  const { colors } = useTheme();
+  return (
+    <AppText
+      role="heading"
+      variant="sectionLabel"
+      color={colors.secondaryText}
+      style={[styles.label, style]}
+    >
+      {children}
+    </AppText>
+  );
+}
+
+export function Section({ title, children, ...props }) {
+  return (
+    <View style={styles.section} {...props}>
+      <SectionLabel>{title}</SectionLabel>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 8 },
+  label: { paddingHorizontal: 4 },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { SIZES } from '../../theme/layout';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+export function TextButton({ label, color, style, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+      <AppText variant="bodyStrong" color={color ?? colors.accent}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
+});

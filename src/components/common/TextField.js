@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { GUTTER, RADII, SIZES } from '../../theme/layout';
+import { AppTextInput } from './AppTextInput';
+
+/** An input with a frame that shows focus and invalid content. */
+export function TextField({ isInvalid = false, style, ...props }) {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.border;
+
+  return (
+    <AppTextInput
+      {...props}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      style={[
+        styles.field,
+        props.multiline && styles.multiline,
+        {
+          backgroundColor: colors.surface,
+          borderColor: isInvalid ? colors.danger : validBorderColor,
+        },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: SIZES.control,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderRadius: RADII.input,
+    borderWidth: 1,
+  },
+  multiline: { minHeight: 112, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+});

@@ -1,0 +1,9 @@
+import { useMemo } from 'react';
+
+import { getCurrentOccurrence } from '../domain/occurrences';
+import { useDeviceStore } from './useStores';
+
+export function useCurrentOccurrence(event) {
+  const now = useDeviceStore((state) => state.now);
+  return useMemo(() => getCurrentOccurrence(event, now), [event, now]);
+}
