@@ -1,0 +1,39 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+
+import { useServices } from '../../hooks/useRuntime';
+import { useSettingsStore } from '../../hooks/useStores';
+import { ThemeContext } from '../../hooks/useTheme';
+import { LARGE_FONT_SCALE } from '../../theme/layout';
+import { DARK_THEME, LIGHT_THEME } from '../../theme/themes';
+
+export function AppThemeProvider({ children }) {
+  const { locale, logger, system } = useServices();
+  const themeSetting = useSettingsStore((state) => state.theme);
+  const systemScheme = useColorScheme();
+  const { fontScale } = useWindowDimensions();
+  const isDark = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark';
+
+  const theme = useMemo(
+    () => ({
+      ...(isDark ? DARK_THEME : LIGHT_THEME),
+      isRightToLeft: locale.getLayoutDirection() === 'rtl',
+      fontScale,
+      isLargeText: fontScale >= LARGE_FONT_SCALE,
+    }),
+    [isDark, fontScale, locale],
+  );
+
+  const backgroundColor = theme.colors.background;
+  useEffect(() => {
+    system.applyAppearance(themeSetting, backgroundColor).catch(logger.logError);
+  }, [themeSetting, backgroundColor, system, logger]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,46 @@
+import { LocaleProvider, Stack } from 'expo-router';
+import { useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useServices } from '../../hooks/useRuntime';
+import { useTheme } from '../../hooks/useTheme';
+import { TRANSITION_MS } from '../../theme/layout';
+import { openEvent } from '../events/openEvent';
+
+const ROUTES_FROM_BOTTOM = ['event/new', 'event/[id]/edit', 'event/[id]/share'];
+
+export function RootNavigator() {
+  const { notifier, system } = useServices();
+  const { colors, isRightToLeft } = useTheme();
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    system.hideSplashScreen();
+  }, [system]);
+
+  useEffect(() => notifier.addResponseListener(openEvent), [notifier]);
+
+  return (
+    <LocaleProvider direction={isRightToLeft ? 'rtl' : 'ltr'}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          contentStyle: { backgroundColor: colors.background },
+        }}
+      >
+        <Stack.Screen name="(tabs)" />
+        {ROUTES_FROM_BOTTOM.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            options={{
+              animation: isMotionReduced ? 'none' : 'slide_from_bottom',
+              animationDuration: TRANSITION_MS,
+            }}
+          />
+        ))}
+      </Stack>
+    </LocaleProvider>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { isBirthdayOrAnniversary } from '../../domain/categories';
+import { setFormDate, setFormTime } from '../../domain/eventForm';
+import { useDeviceStore, useSettingsStore, useTranslator } from '../../hooks/useStores';
+import { RowGroup } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { SwitchRow } from '../common/SwitchRow';
+import { DateSheet } from '../pickers/DateSheet';
+import { TimeSheet } from '../pickers/TimeSheet';
+import { OriginYearRow } from './OriginYearRow';
+import { ValidationError } from './ValidationError';
+
+export function DateFields({ form, onChange, invalidFields }) {
+  const { getText, formatDate, formatTime } = useTranslator();
+  const today = useDeviceStore((state) => state.today);
+  const defaultTime = useSettingsStore((state) => state.defaultReminderTime);
+  const [visibleSheet, setVisibleSheet] = useState(null);
+
+  function openSheet(name) {
+    Keyboard.dismiss();
+    setVisibleSheet(name);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <View style={invalidFields.includes('date') && styles.invalidRow}>
+          <ListRow
+            icon="calendar-outline"
+            label={getText('editor.date')}
+            value={
+              form.date === null
+                ? getText('editor.chooseDate')
+                : formatDate(form.date, 'shortWithYear')
+            }
+            onPress={() => openSheet('date')}
+          />
+          <ValidationError field="date" invalidFields={invalidFields} />
+        </View>
+        <SwitchRow
+          icon="time-outline"
+          label={getText('editor.setTime')}
+          isOn={form.time !== null}
+          onChange={(isOn) => onChange(setFormTime(form, isOn ? defaultTime : null))}
+        />
+        {form.time !== null && (
+          <ListRow
+            icon="alarm-outline"
+            label={getText('editor.time')}
+            value={formatTime(form.time)}
+            onPress={() => openSheet('time')}
+          />
+        )}
+        {isBirthdayOrAnniversary(form.category) && (
+          <View style={invalidFields.includes('originYear') && styles.invalidRow}>
+            <OriginYearRow form={form} onChange={onChange} invalidFields={invalidFields} />
+          </View>
+        )}
+      </RowGroup>
+      <DateSheet
+        isVisible={visibleSheet === 'date'}
+        title={getText('editor.date')}
+        initialDate={form.date ?? today}
+        onConfirm={(date) => onChange(setFormDate(form, date, today))}
+        onClose={() => setVisibleSheet(null)}
+      />
+      <TimeSheet
+        isVisible={visibleSheet === 'time'}
+        title={getText('editor.time')}
+        initialTime={form.time ?? defaultTime}
+        onConfirm={(time) => onChange(setFormTime(form, time))}
+        onClose={() => setVisibleSheet(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  invalidRow: { paddingBottom: 10 },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { splitDate } from '../../domain/calendarDate';
+import { findInvalidFormFields, toEventInput } from '../../domain/eventForm';
+import { getCurrentOccurrence } from '../../domain/occurrences';
+import { useDeviceStore, useTranslator } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { formatAge } from '../../i18n/eventText';
+import { ListRow } from '../common/ListRow';
+import { NumberField } from '../common/NumberField';
+import { ValidationError } from './ValidationError';
+
+const AGE_FIELDS = ['date', 'originYear', 'intervalN'];
+
+function formatNextAge(translator, form, now) {
+  if (findInvalidFormFields(form).some((field) => AGE_FIELDS.includes(field))) return null;
+  return formatAge(translator, getCurrentOccurrence(toEventInput(form), now));
+}
+
+export function OriginYearRow({ form, onChange, invalidFields }) {
+  const translator = useTranslator();
+  const { isLargeText } = useTheme();
+  const { now, today } = useDeviceStore();
+  const label = translator.getText(`editor.originYear.${form.category}`);
+
+  const field = (
+    <NumberField
+      label={label}
+      placeholder={translator.getText('editor.optional')}
+      value={form.originYearText}
+      onChangeText={(originYearText) => onChange({ ...form, originYearText })}
+      isInvalid={invalidFields.includes('originYear')}
+    />
+  );
+
+  return (
+    <>
+      <ListRow
+        icon="balloon-outline"
+        label={label}
+        caption={formatNextAge(translator, form, now)}
+        accessory={isLargeText ? undefined : field}
+      />
+      {isLargeText && <View style={styles.stackedField}>{field}</View>}
+      <ValidationError
+        field="originYear"
+        invalidFields={invalidFields}
+        values={{ eventYear: splitDate(form.date ?? today).year }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stackedField: { paddingBottom: 12 },
+});

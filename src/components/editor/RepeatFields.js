@@ -1,0 +1,43 @@
+import { setFormRepeat } from '../../domain/eventForm';
+import { INTERVAL_UNITS, REPEATS } from '../../domain/schemas';
+import { useTranslator } from '../../hooks/useStores';
+import { Chip, ChipGroup } from '../common/Chip';
+import { NumberCard } from './NumberCard';
+
+export function RepeatFields({ form, onChange, invalidFields }) {
+  const { getText } = useTranslator();
+  return (
+    <>
+      <ChipGroup>
+        {REPEATS.map((repeat) => (
+          <Chip
+            key={repeat}
+            label={getText(`editor.repeatOption.${repeat}`)}
+            isSelected={repeat === form.repeat}
+            onPress={() => onChange(setFormRepeat(form, repeat))}
+          />
+        ))}
+      </ChipGroup>
+      {form.repeat === 'custom' && (
+        <NumberCard
+          label={getText('editor.repeatEvery')}
+          value={form.intervalText}
+          onChangeText={(intervalText) => onChange({ ...form, intervalText })}
+          field="intervalN"
+          invalidFields={invalidFields}
+        >
+          <ChipGroup>
+            {INTERVAL_UNITS.map((intervalUnit) => (
+              <Chip
+                key={intervalUnit}
+                label={getText(`editor.intervalUnit.${intervalUnit}`)}
+                isSelected={intervalUnit === form.intervalUnit}
+                onPress={() => onChange({ ...form, intervalUnit })}
+              />
+            ))}
+          </ChipGroup>
+        </NumberCard>
+      )}
+    </>
+  );
+}

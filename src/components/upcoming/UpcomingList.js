@@ -1,0 +1,71 @@
+import { router, useScrollToTop } from 'expo-router';
+import { useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { splitDate } from '../../domain/calendarDate';
+import { createUpcomingRows } from '../../domain/upcoming';
+import { useAgendaStore, useDeviceStore, useTranslator } from '../../hooks/useStores';
+import { Button } from '../common/Button';
+import { MessageState } from '../common/MessageState';
+import { SectionLabel } from '../common/Section';
+import { VirtualList } from '../common/VirtualList';
+import { ADD_BUTTON_CLEARANCE } from '../events/AddEventButton';
+import { EventCard } from '../events/EventCard';
+import { NextEventHero } from './NextEventHero';
+import { UpcomingBanners } from './UpcomingBanners';
+
+export function UpcomingList() {
+  const occurrences = useAgendaStore((state) => state.upcoming);
+  const today = useDeviceStore((state) => state.today);
+  const rows = useMemo(() => createUpcomingRows(occurrences, today), [occurrences, today]);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  return (
+    <VirtualList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      ListHeaderComponent={UpcomingBanners}
+      ListEmptyComponent={NothingUpcomingState}
+      bottomPadding={ADD_BUTTON_CLEARANCE}
+    />
+  );
+}
+
+function renderRow({ item: row }) {
+  if (row.type === 'hero') return <NextEventHero occurrence={row.occurrence} />;
+  if (row.type === 'month') return <MonthHeader monthStart={row.monthStart} />;
+  return <EventCard occurrence={row.occurrence} />;
+}
+
+function MonthHeader({ monthStart }) {
+  const { formatDate } = useTranslator();
+  const currentYear = useDeviceStore((state) => splitDate(state.today).year);
+  const format = splitDate(monthStart).year === currentYear ? 'month' : 'monthWithYear';
+  return <SectionLabel style={styles.monthHeader}>{formatDate(monthStart, format)}</SectionLabel>;
+}
+
+function NothingUpcomingState() {
+  const { getText } = useTranslator();
+  return (
+    <MessageState
+      icon="hourglass-outline"
+      title={getText('upcoming.noneTitle')}
+      body={getText('upcoming.noneBody')}
+    >
+      <Button
+        variant="secondary"
+        icon="albums-outline"
+        label={getText('upcoming.showAll')}
+        onPress={() => router.navigate('/all')}
+      />
+    </MessageState>
+  );
+}
+
+const styles = StyleSheet.create({
+  monthHeader: { paddingTop: 6, paddingBottom: 8 },
+});
