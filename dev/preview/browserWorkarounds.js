@@ -1,0 +1,55 @@
+/** Makes react-native-web behave as React Native does on a phone. */
+import { Dimensions, I18nManager, StyleSheet, Switch, Text, TextInput } from 'react-native';
+
+const MIRRORED_ALIGNMENTS = { left: 'right', right: 'left' };
+
+function mapProps(Component, getProps) {
+  const { render } = Component;
+  Component.render = (props, ref) => render({ ...props, ...getProps(props) }, ref);
+}
+
+export function simulateLayoutDirection(direction) {
+  document.documentElement.dir = direction;
+  I18nManager.isRTL = direction === 'rtl';
+  I18nManager.getConstants = () => ({ isRTL: I18nManager.isRTL });
+}
+
+export function simulateNativeComponents() {
+  mapProps(Text, ({ style }) => {
+    const textAlign = MIRRORED_ALIGNMENTS[StyleSheet.flatten(style).textAlign];
+    return I18nManager.isRTL && textAlign ? { style: [style, { textAlign }] } : {};
+  });
+  mapProps(Switch, ({ thumbColor }) => ({
+    activeThumbColor: thumbColor,
+    dir: 'ltr',
+    style: { height: 26 },
+  }));
+}
+
+export function simulateFontScale(fontScale) {
+  function scaleFont({ style, allowFontScaling = true, maxFontSizeMultiplier = fontScale }) {
+    if (!allowFontScaling) return {};
+    const { fontSize, lineHeight } = StyleSheet.flatten(style);
+    const scale = Math.min(fontScale, maxFontSizeMultiplier);
+    return {
+      style: [
+        style,
+        fontSize && { fontSize: fontSize * scale },
+        lineHeight && { lineHeight: lineHeight * scale },
+      ],
+    };
+  }
+
+  mapProps(Text, scaleFont);
+  mapProps(TextInput, scaleFont);
+  const getDimensions = Dimensions.get;
+  Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
+  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
+}
+
+/** react-native-safe-area-context reads the insets from the padding of a hidden element. */
+export function simulateSafeArea({ top, bottom }) {
+  const style = document.createElement('style');
+  style.textContent = `body > div[style*='safe-area-inset'] { padding: ${top}px 0 ${bottom}px !important; }`;
+  document.head.append(style);
+}

@@ -1,0 +1,64 @@
+import { clickControl, scrollToText } from '../actions';
+
+export const SCENARIOS = {
+  'editor-new': { url: '/event/new' },
+  'editor-edit': { url: '/event/sam/edit' },
+  'editor-date-wheels': {
+    url: '/event/sam/edit',
+    prepareScreen: (page, getText) => clickControl(page, getText('editor.date')),
+  },
+  'editor-time-wheels': {
+    url: '/event/launch/edit',
+    prepareScreen: (page, getText) => clickControl(page, getText('editor.time')),
+  },
+  'editor-custom-repeat': {
+    url: '/event/rent/edit',
+    async prepareScreen(page, getText) {
+      await clickControl(page, getText('editor.repeatOption.custom'), 'radio');
+      await page.getByLabel(getText('editor.repeatEvery')).fill('2');
+      await scrollToText(page, getText('editor.repeatEvery'));
+    },
+  },
+  'editor-five-reminders': {
+    url: '/event/launch/edit',
+    async prepareScreen(page, getText) {
+      await clickControl(page, getText('reminder.dayBefore'), 'checkbox');
+      await clickControl(page, getText('reminder.weekBefore'), 'checkbox');
+      await clickControl(page, getText('editor.customDays'));
+      await page.getByLabel(getText('editor.daysBefore')).fill('30');
+      await clickControl(page, getText('editor.addReminder'));
+      await scrollToText(page, getText('editor.reminders'));
+    },
+  },
+  'editor-errors-required': {
+    url: '/event/new',
+    async prepareScreen(page, getText) {
+      await page.getByLabel(getText('editor.originYear.birthday')).fill('1850');
+      await clickControl(page, getText('common.save'));
+    },
+  },
+  'editor-errors-custom-days': {
+    url: '/event/rent/edit',
+    async prepareScreen(page, getText) {
+      await clickControl(page, getText('editor.repeatOption.custom'), 'radio');
+      await clickControl(page, getText('editor.customDays'));
+      await page.getByLabel(getText('editor.daysBefore')).fill('400');
+      await page.getByLabel(getText('editor.note')).fill('Too long. '.repeat(101));
+      await clickControl(page, getText('common.save'));
+    },
+  },
+  'editor-discard-dialog': {
+    url: '/event/sam/edit',
+    async prepareScreen(page, getText) {
+      await page.getByLabel(getText('editor.title')).fill('Sam');
+      await clickControl(page, getText('common.cancel'));
+    },
+  },
+  'editor-save-failed': {
+    url: '/event/sam/edit',
+    async prepareScreen(page, getText) {
+      await page.evaluate('window.previewServices.storage.isFailing = true');
+      await clickControl(page, getText('common.save'));
+    },
+  },
+};
