@@ -1,7 +1,13 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clampDate, getMonthLength, splitDate } from '../../domain/calendarDate';
+import {
+  getMonthLength,
+  getMonthStart,
+  isValidDate,
+  joinDate,
+  splitDate,
+} from '../../domain/calendarDate';
 import { MAX_YEAR, MIN_YEAR } from '../../domain/limits';
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
@@ -9,12 +15,14 @@ import { AppText } from '../common/AppText';
 import { PickerSheet } from './PickerSheet';
 import { createWheelOptions, Wheel } from './Wheel';
 
+/** No wheel moves another: turning the month past February must not change a chosen 31st. */
 export function DateSheet({ initialDate, onConfirm, ...props }) {
   return (
     <PickerSheet
       Wheels={DateWheels}
       initialParts={splitDate(initialDate)}
-      onConfirm={(parts) => onConfirm(clampDate(parts))}
+      isValid={(parts) => isValidDate(joinDate(parts))}
+      onConfirm={(parts) => onConfirm(joinDate(parts))}
       {...props}
     />
   );
@@ -23,11 +31,8 @@ export function DateSheet({ initialDate, onConfirm, ...props }) {
 function DateWheels({ parts, onChange }) {
   const { colors } = useTheme();
   const { getText, formatDate, formatNumber, calendarNames, isMonthFirst } = useTranslator();
-  const monthLength = getMonthLength(parts.year, parts.month);
-  const days = useMemo(
-    () => createWheelOptions(1, monthLength, formatNumber),
-    [monthLength, formatNumber],
-  );
+  const date = joinDate(parts);
+  const days = useMemo(() => createWheelOptions(1, 31, formatNumber), [formatNumber]);
   const months = useMemo(
     () => createWheelOptions(1, 12, (month) => calendarNames.months[month - 1]),
     [calendarNames],
@@ -38,7 +43,7 @@ function DateWheels({ parts, onChange }) {
     <Wheel
       label={getText('picker.day')}
       options={days}
-      value={Math.min(parts.day, monthLength)}
+      value={parts.day}
       onChange={(day) => onChange({ day })}
     />
   );
@@ -62,9 +67,18 @@ function DateWheels({ parts, onChange }) {
           onChange={(year) => onChange({ year })}
         />
       </View>
-      <AppText variant="small" color={colors.secondaryText} align="center">
-        {formatDate(clampDate(parts), 'longWithYear')}
-      </AppText>
+      {isValidDate(date) ? (
+        <AppText variant="small" color={colors.secondaryText} align="center">
+          {formatDate(date, 'longWithYear')}
+        </AppText>
+      ) : (
+        <AppText role="alert" variant="small" color={colors.danger} align="center">
+          {getText('picker.dayOutOfRange', {
+            month: formatDate(getMonthStart(date), 'monthWithYear'),
+            dayCount: getMonthLength(parts.year, parts.month),
+          })}
+        </AppText>
+      )}
     </>
   );
 }

@@ -6,7 +6,8 @@ import { Sheet } from '../common/Sheet';
 
 /**
  * Edits a copy of the object `initialParts` with the component `Wheels`, which receives `parts`
- * and `onChange(changedParts)`. Done passes the copy to `onConfirm` and then calls `onClose`.
+ * and `onChange(changedParts)`. Done passes the copy to `onConfirm` and then calls `onClose`;
+ * it is disabled unless `isValid(parts)`.
  */
 export function PickerSheet({ isVisible, title, ...props }) {
   return (
@@ -16,7 +17,7 @@ export function PickerSheet({ isVisible, title, ...props }) {
   );
 }
 
-function PickerContent({ Wheels, initialParts, onConfirm, onClose }) {
+function PickerContent({ Wheels, initialParts, isValid = () => true, onConfirm, onClose }) {
   const { getText } = useTranslator();
   const [parts, setParts] = useState(initialParts);
 
@@ -31,7 +32,7 @@ function PickerContent({ Wheels, initialParts, onConfirm, onClose }) {
         parts={parts}
         onChange={(changedParts) => setParts((previous) => ({ ...previous, ...changedParts }))}
       />
-      <Button label={getText('common.done')} onPress={confirmParts} />
+      <Button label={getText('common.done')} disabled={!isValid(parts)} onPress={confirmParts} />
     </>
   );
 }
