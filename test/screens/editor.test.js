@@ -1,0 +1,199 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import {
+  adjustWheel,
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  setSwitch,
+} from '../support/renderApp';
+import { parseLocalTime } from '../support/time';
+
+async function renderFilledEditor({ date = '2027-01-10', ...config } = {}) {
+  const runtime = await renderApp({ url: `/event/new?date=${date}`, ...config });
+  enterText('Title', 'Sam');
+  return runtime;
+}
+
+function listEvents(stores) {
+  return [...stores.events.getState().records.values()].map((record) => record.event);
+}
+
+describe('saving', () => {
+  test('schedules the default reminder for 09:00', async () => {
+    const { services } = await renderFilledEditor();
+
+    await pressControl('Save');
+
+    expect(services.notifier.scheduledItems[0].fireAt).toBe(parseLocalTime('2027-01-10 09:00'));
+  });
+
+  test('with a double tap stores one event', async () => {
+    const { stores } = await renderFilledEditor();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressControl('Save');
+
+    expect(listEvents(stores)).toHaveLength(1);
+  });
+
+  test('the first reminder asks for notification permission', async () => {
+    const { services } = await renderFilledEditor({
+      permissions: { notifications: 'undetermined' },
+    });
+
+    await pressControl('Save');
+
+    expect(services.notifier.promptCount).toBe(1);
+  });
+
+  test('without a reminder does not ask for permission', async () => {
+    const { services } = await renderFilledEditor({
+      permissions: { notifications: 'undetermined' },
+    });
+    await pressControl('On the day', 'checkbox');
+
+    await pressControl('Save');
+
+    expect(services.notifier.promptCount).toBe(0);
+  });
+
+  test('an empty form says what to enter', async () => {
+    await renderApp({ url: '/event/new' });
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Enter a title of up to 80 characters.')).toBeOnTheScreen();
+    expect(screen.getByText('Choose a date.')).toBeOnTheScreen();
+  });
+
+  test('that fails keeps the input beside an error', async () => {
+    const { services } = await renderFilledEditor();
+    services.storage.isFailing = true;
+
+    await pressControl('Save');
+
+    expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Sam')).toBeOnTheScreen();
+  });
+
+  test('an edit shows the change in Event Detail', async () => {
+    await renderApp({ url: '/event/sam', events: [{ id: 'sam' }] });
+    await pressControl('Edit');
+    enterText('Title', 'Samira');
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('heading', { name: 'Samira' })).toBeOnTheScreen();
+  });
+});
+
+describe('fields', () => {
+  test('a day that the month lacks cannot be confirmed', async () => {
+    await renderFilledEditor({ date: '2027-01-31' });
+    await pressControl(/^Date/);
+
+    adjustWheel('Month', 1);
+
+    expect(screen.getByText('February 2027 has only 28 days.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  test('turning the month wheel past a short month keeps the day', async () => {
+    await renderFilledEditor({ date: '2027-01-31' });
+    await pressControl(/^Date/);
+
+    adjustWheel('Month', 2);
+
+    expect(screen.getByText('Wednesday, 31 March 2027')).toBeOnTheScreen();
+  });
+
+  test('the 12-hour wheels store a 24-hour time', async () => {
+    const { stores } = await renderFilledEditor({ localeInfo: { uses24HourClock: false } });
+    await setSwitch('Set a time', true);
+    await pressControl('Time, 9:00 AM');
+
+    adjustWheel('AM or PM', 1);
+    adjustWheel('Hour', -9);
+    await pressControl('Done');
+    await pressControl('Save');
+
+    expect(listEvents(stores)).toMatchObject([{ time: '12:00' }]);
+  });
+
+  test('a birth year shows the age that it gives', async () => {
+    await renderFilledEditor();
+
+    enterText('Birth year', '٢٠٠٠');
+
+    expect(screen.getByText('Turns 27')).toBeOnTheScreen();
+  });
+
+  test('a custom repeat stores its interval', async () => {
+    const { stores } = await renderFilledEditor();
+
+    await pressControl('Custom', 'radio');
+    enterText('Repeat every', '3');
+    await pressControl('Months', 'radio');
+    await pressControl('Save');
+
+    expect(listEvents(stores)).toMatchObject([
+      { repeat: 'custom', intervalN: 3, intervalUnit: 'month' },
+    ]);
+  });
+
+  test('custom days become a selected chip', async () => {
+    await renderFilledEditor();
+    await pressControl('Custom days');
+    enterText('Days before', '30');
+
+    await pressControl('Add reminder');
+
+    expect(screen.getByRole('checkbox', { name: '30 days before' })).toBeChecked();
+  });
+
+  test('five reminders disable the other choices', async () => {
+    const reminders = [2, 3, 4, 5, 6].map((days) => ({ kind: 'customDays', days }));
+
+    await renderApp({ url: '/event/sam/edit', events: [{ id: 'sam', reminders }] });
+
+    expect(screen.getByRole('checkbox', { name: 'On the day' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Custom days' })).toBeDisabled();
+  });
+});
+
+describe('leaving', () => {
+  test('without changes asks nothing', async () => {
+    await renderApp({ url: '/event/new' });
+
+    await pressControl('Cancel');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  test.each([
+    ['Cancel', () => fireEvent.press(screen.getByRole('button', { name: 'Cancel' }))],
+    ['the system back action', () => act(() => router.back())],
+  ])('with changes through %s asks first', async (_, leaveScreen) => {
+    await renderFilledEditor();
+
+    leaveScreen();
+    await advanceTime();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Keep editing', '/event/new'],
+    ['Discard', '/'],
+  ])('and choosing %s ends at %s', async (answer, expectedPath) => {
+    await renderFilledEditor();
+    await pressControl('Cancel');
+
+    await pressControl(answer);
+
+    expect(screen).toHavePathname(expectedPath);
+  });
+});
