@@ -1,5 +1,5 @@
 /** Compares the date rules with a reference that tests every day in turn and shares no code. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { planAlerts } from '../../src/domain/alerts';
 import { listOccurrenceDates } from '../../src/domain/occurrences';
