@@ -1,3 +1,31 @@
-export function createFakeDeviceCalendar() {
-  return {};
+/**
+ * `promptAnswer` is what the user chooses in the system prompt. While `isFailing` is set,
+ * `addEvent` rejects.
+ */
+export function createFakeDeviceCalendar({
+  permissions,
+  hasWritableCalendar = true,
+  isCalendarFailing = false,
+}) {
+  const deviceCalendar = {
+    permission: permissions?.calendar ?? 'granted',
+    promptAnswer: 'granted',
+    isFailing: isCalendarFailing,
+    addedOccurrences: [],
+
+    async requestPermission() {
+      if (deviceCalendar.permission === 'undetermined') {
+        deviceCalendar.permission = deviceCalendar.promptAnswer;
+      }
+      return deviceCalendar.permission;
+    },
+    async addEvent(occurrence) {
+      if (deviceCalendar.permission !== 'granted') throw new Error('permission is not "granted"');
+      if (deviceCalendar.isFailing) throw new Error('Fake calendar failure');
+      if (!hasWritableCalendar) return 'noCalendar';
+      deviceCalendar.addedOccurrences.push(occurrence);
+      return 'added';
+    },
+  };
+  return deviceCalendar;
 }
