@@ -1,0 +1,25 @@
+import { isEventUnsent, mergeRecord } from '../../domain/merge';
+import { applyUnsentDeletions } from '../../domain/tombstones';
+
+/**
+ * Merges what iCloud is known to hold into the event store. A change is `{ id, rows }`, with
+ * `rows: null` if iCloud has no record of that event. Such an event was purged, unless its row is
+ * unsent: then it is new, edited or restored, and stays.
+ */
+export async function applyChanges(events, changes, unsentDeletions = new Map()) {
+  const { updateRecords, removeRecords } = events.getState();
+  const savedChanges = changes.filter(({ rows }) => rows !== null);
+  const missingIds = changes.filter(({ rows }) => rows === null).map(({ id }) => id);
+
+  await updateRecords((records) =>
+    savedChanges
+      .map(({ id, rows }) => {
+        const localRecord = records.get(id);
+        return applyUnsentDeletions(mergeRecord(localRecord, rows), localRecord, unsentDeletions);
+      })
+      .filter((record) => record !== records.get(record.event.id)),
+  );
+  await removeRecords((records) =>
+    missingIds.filter((id) => records.has(id) && !isEventUnsent(records.get(id))),
+  );
+}
