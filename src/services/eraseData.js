@@ -1,0 +1,25 @@
+/**
+ * Erases every event, setting and alert on this device, and with `includesICloud` the iCloud zone
+ * too. Sync is turned off first, so that no run restores or uploads anything meanwhile. After a
+ * rejection, another call finishes the work.
+ */
+export async function eraseAllData(runtime, { includesICloud }) {
+  const { services, stores, notifications, reload, sync, widgets } = runtime;
+  const { storage } = services;
+
+  // Resetting the language can change the layout direction, which reloads the app.
+  const releaseLock = reload.acquireLock();
+  try {
+    await sync.eraseSyncData({ includesICloud });
+    await stores.events.getState().eraseEvents();
+    await stores.settings.getState().eraseSettings();
+
+    // Another version of the app may have written keys that no store knows.
+    const remainingKeys = await storage.getAllKeys();
+    if (remainingKeys.length > 0) await storage.removeItems(remainingKeys);
+
+    await Promise.all([notifications.rescheduleNotifications(), widgets.updateWidgets()]);
+  } finally {
+    releaseLock();
+  }
+}

@@ -1,0 +1,124 @@
+import { eraseAllData } from '../../src/services/eraseData';
+import { flushTasks, startRuntime } from '../support/startRuntime';
+import {
+  addEvent,
+  interceptRequest,
+  isSyncEnabled,
+  listRemoteTitles,
+  listTitles,
+  SAM,
+  setICloudState,
+  setSyncEnabled,
+  startDevice,
+  startSyncedDevices,
+  syncDevices,
+} from '../support/syncDevices';
+
+const DEVICE_ONLY = { includesICloud: false };
+const WITH_ICLOUD = { includesICloud: true };
+
+function listStorageKeys({ services }) {
+  return [...services.storage.items.keys()];
+}
+
+test('erasing leaves nothing in storage, not even unreadable or unknown values', async () => {
+  const phone = await startDevice({
+    events: [SAM, { deleted: true, updatedAt: Date.now() }],
+    storageEntries: [
+      ['event/corrupt', '{'],
+      ['setting/unknown', '1'],
+    ],
+  });
+
+  await eraseAllData(phone, DEVICE_ONLY);
+  await flushTasks();
+
+  expect(listStorageKeys(phone)).toEqual([]);
+  expect(listTitles(phone)).toEqual([]);
+});
+
+test('erasing has cancelled every alert by the time it resolves', async () => {
+  const phone = await startRuntime();
+  await addEvent(phone, 'Lana');
+  expect(phone.services.notifier.scheduledItems).toHaveLength(1);
+
+  await eraseAllData(phone, DEVICE_ONLY);
+
+  expect(phone.services.notifier.scheduledItems).toEqual([]);
+});
+
+test('erasing this device only turns sync off and leaves the other device syncing', async () => {
+  const { phone, tablet } = await startSyncedDevices();
+
+  await eraseAllData(phone, DEVICE_ONLY);
+  await syncDevices(phone, tablet);
+
+  expect([phone, tablet].map(isSyncEnabled)).toEqual([false, true]);
+  expect([phone, tablet].map(listTitles)).toEqual([[], ['Sam']]);
+});
+
+test('after erasing this device only, turning sync on brings the data back', async () => {
+  const { phone } = await startSyncedDevices();
+  await eraseAllData(phone, DEVICE_ONLY);
+
+  await setSyncEnabled(phone, true);
+
+  expect(listTitles(phone)).toEqual(['Sam']);
+});
+
+test('erasing iCloud too stops the other device, which keeps its copy', async () => {
+  const { account, phone, tablet } = await startSyncedDevices();
+
+  await eraseAllData(phone, WITH_ICLOUD);
+  await syncDevices(phone, tablet);
+
+  expect(account.getManifest()).toBeNull();
+  expect([phone, tablet].map(isSyncEnabled)).toEqual([false, false]);
+  expect([phone, tablet].map(listTitles)).toEqual([[], ['Sam']]);
+});
+
+test('erasing iCloud while offline fails and changes nothing', async () => {
+  const { phone } = await startSyncedDevices();
+  await setICloudState(phone, 'offline');
+
+  await expect(eraseAllData(phone, WITH_ICLOUD)).rejects.toMatchObject({ code: 'offline' });
+
+  expect(listTitles(phone)).toEqual(['Sam']);
+  expect(isSyncEnabled(phone)).toBe(true);
+});
+
+test('erasing iCloud never deletes the data of another account', async () => {
+  const { phone } = await startSyncedDevices();
+  const { account: otherAccount } = await startSyncedDevices([{ title: 'Other' }]);
+  phone.services.syncStore.account = otherAccount;
+
+  await expect(eraseAllData(phone, WITH_ICLOUD)).rejects.toThrow('is not linked');
+
+  expect(listRemoteTitles(otherAccount)).toEqual(['Other']);
+});
+
+test('a pull that is in flight during the erase stores nothing', async () => {
+  const { phone, tablet } = await startSyncedDevices();
+  await addEvent(tablet, 'Lana');
+  interceptRequest(phone, 'pullChanges', async (applyRequest) => {
+    await eraseAllData(phone, DEVICE_ONLY);
+    return applyRequest();
+  });
+
+  await syncDevices(phone);
+
+  expect(listStorageKeys(phone)).toEqual([]);
+});
+
+test('a push that is in flight during the erase leaves nothing in iCloud', async () => {
+  const { account, phone } = await startSyncedDevices();
+  interceptRequest(phone, 'pushChanges', async (applyRequest) => {
+    await eraseAllData(phone, WITH_ICLOUD);
+    return applyRequest();
+  });
+
+  await addEvent(phone, 'Lana');
+
+  expect(account.getManifest()).toBeNull();
+  expect(listStorageKeys(phone)).toEqual([]);
+});
