@@ -1,0 +1,80 @@
+/** The words of the category, repeat, time and yearMatter columns. */
+import { MAX_INTERVAL } from '../limits';
+import { foldText } from '../text';
+import { createKeywordLookup, toKeyword } from './keywords';
+
+const CATEGORY_WORDS = {
+  birthday: ['birthday', 'birthdays', 'عيد ميلاد', 'ڕۆژی لەدایکبوون', 'لەدایکبوون'],
+  anniversary: ['anniversary', 'wedding anniversary', 'ذكرى سنوية', 'ذكرى زواج', 'ساڵیاد'],
+  wedding: ['wedding', 'زفاف', 'زواج', 'هاوسەرگیری', 'زەماوەند'],
+  work: ['work', 'عمل', 'کار'],
+  holiday: ['holiday', 'عطلة', 'إجازة', 'پشوو'],
+  other: ['other', 'أخرى', 'هی تر'],
+};
+
+const TITLE_KEYWORDS = ['birthday', 'anniversary'].flatMap((category) =>
+  CATEGORY_WORDS[category].map((word) => ({ category, keyword: toKeyword(word) })),
+);
+
+/** "Every 3 weeks" in each language, after `foldText`. */
+const INTERVAL_PATTERN = /^(?:every|كل|هەر) (\d+) (\S+)(?: جارێك)?$/;
+
+function createCustomRepeat(intervalN, intervalUnit) {
+  return { repeat: 'custom', intervalN, intervalUnit };
+}
+
+const findNamedRepeat = createKeywordLookup([
+  [
+    { repeat: 'once' },
+    ['once', 'one-time', 'never', 'none', 'no', 'مرة واحدة', 'لا', 'یەک جار', 'نەخێر'],
+  ],
+  [
+    { repeat: 'yearly' },
+    ['yearly', 'annual', 'annually', 'every year', 'سنويًا', 'سنوي', 'كل سنة', 'كل عام', 'ساڵانە'],
+  ],
+  [{ repeat: 'monthly' }, ['monthly', 'every month', 'شهريًا', 'شهري', 'كل شهر', 'مانگانە']],
+  [createCustomRepeat(1, 'day'), ['daily', 'every day', 'يوميًا', 'يومي', 'كل يوم', 'ڕۆژانە']],
+  [
+    createCustomRepeat(1, 'week'),
+    ['weekly', 'every week', 'أسبوعيًا', 'أسبوعي', 'كل أسبوع', 'هەفتانە'],
+  ],
+  [createCustomRepeat(2, 'day'), ['كل يومين']],
+  [createCustomRepeat(2, 'week'), ['كل أسبوعين']],
+  [createCustomRepeat(2, 'month'), ['كل شهرين']],
+]);
+
+const findIntervalUnit = createKeywordLookup([
+  ['day', ['day', 'days', 'يوم', 'يومًا', 'أيام', 'ڕۆژ']],
+  ['week', ['week', 'weeks', 'أسبوع', 'أسبوعًا', 'أسابيع', 'هەفتە']],
+  ['month', ['month', 'months', 'شهر', 'شهرًا', 'أشهر', 'مانگ']],
+]);
+
+const ALL_DAY_KEYWORDS = ['', 'all day', 'طوال اليوم', 'هەموو ڕۆژەکە'].map(toKeyword);
+const FALSE_KEYWORDS = ['false', 'no', '0'];
+
+export const findCategory = createKeywordLookup(Object.entries(CATEGORY_WORDS));
+
+/** Returns `birthday` or `anniversary` for a title such as "Sam's birthday", and otherwise null. */
+export function findCategoryInTitle(title) {
+  const titleKeyword = toKeyword(title);
+  return TITLE_KEYWORDS.find(({ keyword }) => titleKeyword.includes(keyword))?.category ?? null;
+}
+
+/** Returns an event's `repeat`, with the interval of a custom one, or null for unknown `text`. */
+export function parseRepeatText(text) {
+  const match = INTERVAL_PATTERN.exec(foldText(text));
+  if (match === null) return findNamedRepeat(text);
+
+  const intervalN = Number(match[1]);
+  const intervalUnit = findIntervalUnit(match[2]);
+  const isValid = intervalUnit !== null && intervalN >= 1 && intervalN <= MAX_INTERVAL;
+  return isValid ? createCustomRepeat(intervalN, intervalUnit) : null;
+}
+
+export function isAllDayText(text) {
+  return ALL_DAY_KEYWORDS.includes(toKeyword(text));
+}
+
+export function isFalseText(text) {
+  return FALSE_KEYWORDS.includes(toKeyword(text));
+}

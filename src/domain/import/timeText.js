@@ -1,0 +1,27 @@
+import { joinTime } from '../localTime';
+import { foldText } from '../text';
+import { createKeywordLookup } from './keywords';
+
+const TIME_PATTERN = /^(\d\d?)(?::([0-5]\d)(?::[0-5]\d)?)?(\D*)$/;
+
+const findPeriodStartHour = createKeywordLookup([
+  [0, ['am', 'ص', 'صباحًا', 'پ.ن']],
+  [12, ['pm', 'م', 'مساءً', 'د.ن']],
+]);
+
+/** Returns `HH:mm` for text such as "14:30", "14:30:00" or "2 pm", and null for other text. */
+export function parseTimeText(text) {
+  const match = TIME_PATTERN.exec(foldText(text));
+  if (match === null) return null;
+
+  const [, hourText, minuteText, periodText] = match;
+  const hour = Number(hourText);
+  const minute = Number(minuteText ?? 0);
+  if (periodText === '') {
+    return minuteText !== undefined && hour <= 23 ? joinTime({ hour, minute }) : null;
+  }
+
+  const startHour = findPeriodStartHour(periodText);
+  if (startHour === null || hour < 1 || hour > 12) return null;
+  return joinTime({ hour: startHour + (hour % 12), minute });
+}
