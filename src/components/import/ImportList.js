@@ -1,0 +1,133 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '../../hooks/useStores';
+import { GUTTER } from '../../theme/layout';
+import { Banner } from '../common/Banner';
+import { MessageState } from '../common/MessageState';
+import { SearchField } from '../common/SearchField';
+import { VirtualList } from '../common/VirtualList';
+import { AddedRow, CandidateRow, ROW_SPACING } from './CandidateRow';
+import { ListHeading } from './ListHeading';
+import { ProblemRow } from './ProblemRow';
+
+/** Further problems stay collapsed, so that the first candidates remain in view. */
+const COLLAPSED_PROBLEM_COUNT = 2;
+
+function createRows(type, items) {
+  if (items.length === 0) return [];
+  return [
+    { type: `${type}Heading`, key: type },
+    ...items.map((item) => ({ type, key: `${type}-${item.id}`, item })),
+  ];
+}
+
+export function ImportList({ source, preview, selection, header }) {
+  const { candidates, problems } = preview;
+  const { query, newMatches, addedMatches, newCount, isSelected, setSelected } = selection;
+  const { getText } = useTranslator();
+  const hasCandidates = candidates.length > 0;
+  const isSearching = query !== '';
+  const [isExpanded, setIsExpanded] = useState(!hasCandidates);
+
+  const rows = useMemo(() => {
+    const visibleProblems = isExpanded ? problems : problems.slice(0, COLLAPSED_PROBLEM_COUNT);
+    return [
+      ...createRows('problem', isSearching ? [] : visibleProblems),
+      ...createRows('new', newMatches),
+      ...createRows('added', addedMatches),
+    ];
+  }, [addedMatches, isExpanded, isSearching, newMatches, problems]);
+
+  const rowRenderers = {
+    problemHeading: () => (
+      <ListHeading
+        title={getText(`${source}.skipped`, { count: problems.length })}
+        actionLabel={getText(isExpanded ? 'importList.showFewer' : 'importList.showAll')}
+        onAction={
+          problems.length > COLLAPSED_PROBLEM_COUNT ? () => setIsExpanded(!isExpanded) : undefined
+        }
+      />
+    ),
+    problem: (problem) => <ProblemRow source={source} problem={problem} />,
+    newHeading: () => <SelectionHeading selection={selection} />,
+    new: (candidate) => (
+      <CandidateRow
+        candidate={candidate}
+        isSelected={isSelected(candidate)}
+        onChange={setSelected}
+      />
+    ),
+    addedHeading: () => <ListHeading title={getText('importList.addedHeading')} />,
+    added: (candidate) => <AddedRow candidate={candidate} />,
+  };
+
+  const notices = (
+    <View style={styles.notices}>
+      {header}
+      {hasCandidates && newCount === 0 && (
+        <Banner
+          icon="checkmark-done"
+          tone="accent"
+          title={getText('importList.allAdded')}
+          body={getText(`${source}.allAddedBody`)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      {hasCandidates && (
+        <View style={styles.search}>
+          <SearchField
+            label={getText('importList.search')}
+            value={query}
+            onChangeText={selection.setQuery}
+          />
+        </View>
+      )}
+      <VirtualList
+        data={rows}
+        renderItem={({ item: row }) => rowRenderers[row.type](row.item)}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        ListHeaderComponent={isSearching ? null : notices}
+        ListEmptyComponent={NoMatchState}
+      />
+    </>
+  );
+}
+
+/** During a search, its action applies to the matches only. */
+function SelectionHeading({ selection }) {
+  const { newMatches, newCount, selectedCandidates, isSelected, setSelected } = selection;
+  const { getText } = useTranslator();
+  const areAllSelected = newMatches.every(isSelected);
+  return (
+    <ListHeading
+      title={getText('importList.selected', {
+        selectedCount: selectedCandidates.length,
+        totalCount: newCount,
+      })}
+      actionLabel={getText(areAllSelected ? 'importList.deselectAll' : 'importList.selectAll')}
+      onAction={() => setSelected(newMatches, !areAllSelected)}
+    />
+  );
+}
+
+function NoMatchState() {
+  const { getText } = useTranslator();
+  return (
+    <MessageState
+      icon="search"
+      title={getText('importList.noMatchTitle')}
+      body={getText('importList.noMatchBody')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingBottom: ROW_SPACING },
+  notices: { gap: ROW_SPACING },
+});

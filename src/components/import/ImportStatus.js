@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTranslator } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { RADII } from '../../theme/layout';
+import { Button } from '../common/Button';
+import { MessageState } from '../common/MessageState';
+
+export function ImportProgress({ storedCount, totalCount }) {
+  const { colors } = useTheme();
+  const { getText } = useTranslator();
+  const title = getText('importList.importing');
+  const width = `${(100 * storedCount) / totalCount}%`;
+  useAnnouncement(title);
+
+  return (
+    <MessageState
+      icon="download-outline"
+      title={title}
+      body={getText('importList.progress', { storedCount, totalCount })}
+    >
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={totalCount}
+        aria-valuenow={storedCount}
+        style={[styles.bar, { backgroundColor: colors.accentTint }]}
+      >
+        <View style={[styles.bar, { width, backgroundColor: colors.accent }]} />
+      </View>
+    </MessageState>
+  );
+}
+
+export function ImportResult({ source, importedCount, problemCount }) {
+  const { getText } = useTranslator();
+  const title = getText(`${source}.imported`, { count: importedCount });
+  const sentences = [getText('importList.resultBody', { count: importedCount })];
+  if (problemCount > 0) sentences.push(`${getText(`${source}.skipped`, { count: problemCount })}.`);
+  useAnnouncement(title);
+
+  return (
+    <MessageState icon="checkmark" title={title} body={sentences.join('\n')}>
+      <Button label={getText('common.done')} onPress={() => router.back()} />
+    </MessageState>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 8, borderRadius: RADII.pill },
+});
