@@ -5,14 +5,22 @@ import { MAX_EVENT_COUNT } from '../limits';
 import { findColumns, hasAddressBookColumns, readFields } from './csvColumns';
 
 const DELIMITERS = [',', ';', '\t'];
-/** The header is among this many rows at the top, blank ones aside. */
+/** The header lies within this many rows, blank ones aside, and this many characters. */
 const HEADER_SEARCH_ROW_COUNT = 20;
+const HEADER_SEARCH_LENGTH = 20_000;
 /** Without this check, "1990-04-15" cut before its last digit would read as 1 April. */
 const TRUNCATED_DATE = /\d{4}-\d\d-[0-3]?$/;
 
 /** Papa Parse recognizes a quoted cell only directly after the delimiter. */
 function removeSpacesBeforeQuotes(text, delimiter) {
   return text.replace(new RegExp(`(^|${delimiter}) *((?:"[^"]*")+)`, 'gm'), '$1$2');
+}
+
+/** A spreadsheet with a formatted column can export a million rows of bare delimiters. */
+function removeTrailingEmptyCells(text, delimiter) {
+  let length = text.length;
+  while (text[length - 1] === delimiter || text[length - 1] === '\n') length -= 1;
+  return text.slice(0, length);
 }
 
 /** Returns up to `maxRowCount` rows that are not blank, numbered as a spreadsheet numbers them. */
@@ -36,8 +44,9 @@ function parseRows(text, delimiter, maxRowCount) {
 
 /** The delimiter is the one that yields a header. A title row misleads Papa Parse's detection. */
 function findHeader(text) {
+  const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of DELIMITERS) {
-    for (const { rowNumber, cells } of parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT)) {
+    for (const { rowNumber, cells } of parseRows(prefix, delimiter, HEADER_SEARCH_ROW_COUNT)) {
       const columns = findColumns(cells);
       if (columns !== null) return { delimiter, rowNumber, columns, columnCount: cells.length };
     }
@@ -73,9 +82,10 @@ export function readCsvTable(fileText) {
   if (text.trim() === '') throw new AppError('fileText is blank', 'fileImport.errors.empty');
 
   const header = findHeader(text);
+  const { delimiter } = header;
   const rows = parseRows(
-    removeSpacesBeforeQuotes(text, header.delimiter),
-    header.delimiter,
+    removeSpacesBeforeQuotes(removeTrailingEmptyCells(text, delimiter), delimiter),
+    delimiter,
     HEADER_SEARCH_ROW_COUNT + MAX_EVENT_COUNT + 1,
   ).filter((row) => row.rowNumber > header.rowNumber);
   assertCompleteRows(rows, text);

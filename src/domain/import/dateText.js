@@ -3,7 +3,7 @@
  * `dayFirst` and `monthFirst` hold `{ year, month, day }` for each date order, or null if the text
  * is no date in that order. `year` and `time` are null if absent. `cause` is set if both orders fail.
  */
-import { getMonthLength } from '../calendarDate';
+import { clampDate, joinDate } from '../calendarDate';
 import { foldText } from '../text';
 import { findMonth, isIgnoredWord } from './dateWords';
 import { parseTimeText } from './timeText';
@@ -26,7 +26,8 @@ const UTC_MIDNIGHT = /t00:00:00(\.0+)?z$/;
 
 export function isExistingDay({ year, month, day }) {
   if (!Number.isInteger(month) || month < 1 || month > 12) return false;
-  return Number.isInteger(day) && day >= 1 && day <= getMonthLength(year ?? LEAP_YEAR, month);
+  const parts = { year: year ?? LEAP_YEAR, month, day };
+  return Number.isInteger(day) && day >= 1 && clampDate(parts) === joinDate(parts);
 }
 
 function createDateParts(yearText, monthText, dayText) {
