@@ -8,7 +8,7 @@ function openFileChooser() {
   });
 }
 
-/** The files interface on the browser's file chooser. Sharing a file downloads it. */
+/** The files interface on the browser's file chooser. Sharing downloads, and nothing is cached. */
 export const browserFiles = {
   async pickFile() {
     const file = await openFileChooser();
@@ -28,4 +28,6 @@ export const browserFiles = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  deleteSharedFile() {},
 };

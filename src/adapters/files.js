@@ -24,18 +24,26 @@ async function pickFile() {
   };
 }
 
+function getExportDirectory() {
+  return new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+}
+
+/** Deletes the file that `shareTextFile` left in the cache directory, if there is one. */
+function deleteSharedFile() {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
+
 /**
  * Resolves when the share sheet closes; neither platform reports whether the file was saved. The
  * file stays until the next call, because an Android app can read it after the sheet has closed.
  */
 async function shareTextFile({ name, text, mimeType }) {
-  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-  if (directory.exists) directory.delete();
-  directory.create();
-
-  const file = new File(directory, name);
+  deleteSharedFile();
+  const file = new File(getExportDirectory(), name);
+  file.create({ intermediates: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType });
 }
 
-export const files = { pickFile, shareTextFile };
+export const files = { pickFile, shareTextFile, deleteSharedFile };

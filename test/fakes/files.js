@@ -28,6 +28,9 @@ export function createFakeFiles({ pickedFile = null }) {
     async shareTextFile(file) {
       files.sharedFile = file;
     },
+    deleteSharedFile() {
+      files.sharedFile = null;
+    },
   };
   return files;
 }

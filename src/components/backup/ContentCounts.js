@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslator } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+
+/** The number of events, reminders and gift ideas in the `records` of a backup. */
+export const ContentCounts = memo(function ContentCounts({ records }) {
+  const { colors, isLargeText } = useTheme();
+  const { getText, formatNumber } = useTranslator();
+  const countsByName = {
+    events: records.length,
+    reminders: records.flatMap((record) => record.reminders).length,
+    giftIdeas: records.flatMap((record) => record.giftIdeas).length,
+  };
+
+  return (
+    <Card style={[styles.card, !isLargeText && styles.row]}>
+      {Object.entries(countsByName).map(([name, count]) => (
+        <View accessible key={name} style={!isLargeText && styles.column}>
+          <AppText variant="title" color={colors.accent} align="center">
+            {formatNumber(count)}
+          </AppText>
+          <AppText variant="caption" color={colors.secondaryText} align="center">
+            {getText(`backup.contents.${name}`)}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingHorizontal: 8 },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});
