@@ -9,7 +9,7 @@ import { getLocalTime, HOUR_MS, toTimestamp } from './localTime';
 import { listOccurrenceDates } from './occurrences';
 
 /** How many years the rules with an occurrence count cover. */
-const HORIZON_YEARS = { yearly: 50, monthly: 15 };
+const HORIZON_YEARS = 50;
 
 /** Counted from the end of the year, the last day of February has one index in every year. */
 const LAST_DAY_OF_FEBRUARY = -307;
@@ -22,7 +22,7 @@ const MONTH_END_SELECTORS = {
 
 function listExportedDates({ event, date }) {
   if (event.repeat === 'once' || event.repeat === 'custom') return [date];
-  return listOccurrenceDates(event, date, addMonths(date, HORIZON_YEARS[event.repeat] * 12));
+  return listOccurrenceDates(event, date, addMonths(date, HORIZON_YEARS * 12));
 }
 
 function isTimeSkipped({ time }, date) {
