@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../src/components/common/Banner';
@@ -12,6 +12,7 @@ import { GUTTER } from '../../src/theme/layout';
 export default function AboutScreen() {
   const { getText } = useTranslator();
   const insets = useSafeAreaInsets();
+  const isAndroid = Platform.OS === 'android';
 
   return (
     <Screen>
@@ -22,9 +23,9 @@ export default function AboutScreen() {
         <AboutHero />
         <Section title={getText('about.privacy')}>
           <Topic name="device" icon="phone-portrait-outline" />
-          <Topic name="sync" icon="cloud-outline" />
+          {!isAndroid && <Topic name="sync" icon="cloud-outline" />}
           <Topic name="permissions" icon="key-outline" />
-          <Topic name="backups" icon="download-outline" />
+          <Topic name={isAndroid ? 'androidBackups' : 'iosBackups'} icon="download-outline" />
         </Section>
         <Section title={getText('about.credits')}>
           <Topic name="translations" icon="language-outline" />
