@@ -1,3 +1,13 @@
+/** `sharedViews` lists the views handed to the share sheet. While `isFailing`, sharing rejects. */
 export function createFakeSharing() {
-  return {};
+  const sharing = {
+    sharedViews: [],
+    isFailing: false,
+
+    async shareViewAsImage(view) {
+      if (sharing.isFailing) throw new Error('Fake sharing failure');
+      sharing.sharedViews.push(view);
+    },
+  };
+  return sharing;
 }
