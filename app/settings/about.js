@@ -5,7 +5,7 @@ import { Banner } from '../../src/components/common/Banner';
 import { Screen } from '../../src/components/common/Screen';
 import { Section } from '../../src/components/common/Section';
 import { StackHeader } from '../../src/components/common/StackHeader';
-import { AboutHero } from '../../src/components/settings/AboutHero';
+import { AppIdentity } from '../../src/components/settings/AppIdentity';
 import { useTranslator } from '../../src/hooks/useStores';
 import { GUTTER } from '../../src/theme/layout';
 
@@ -20,7 +20,7 @@ export default function AboutScreen() {
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
       >
-        <AboutHero />
+        <AppIdentity />
         <Section title={getText('about.privacy')}>
           <Topic name="device" icon="phone-portrait-outline" />
           {!isAndroid && <Topic name="sync" icon="cloud-outline" />}
