@@ -1,7 +1,4 @@
-/**
- * A tombstone is a row with `deleted: true`. `unsentDeletions` maps a row id to its deletion time,
- * for the unsent tombstones that were purged while sync was off.
- */
+/** A tombstone is a row with `deleted: true`. */
 import { DAY_MS } from './calendarDate';
 import { applyLocalChanges, listRows } from './records';
 
@@ -22,30 +19,42 @@ export function purgeChildRows(record, isPurged) {
   return { ...rows, unsentIds: record.unsentIds.filter((id) => rowIds.includes(id)) };
 }
 
-/** Returns the `unsentDeletions` entries of `record`. */
-export function listUnsentDeletions(record) {
+/** Returns `{ id, deletedAt, isSent }` for each tombstone of `record`: a deletion without content. */
+export function listDeletions(record) {
   return listRows(record)
-    .filter((row) => row.deleted && record.unsentIds.includes(row.id))
-    .map((row) => [row.id, row.updatedAt]);
+    .filter((row) => row.deleted)
+    .map(({ id, updatedAt }) => ({
+      id,
+      deletedAt: updatedAt,
+      isSent: !record.unsentIds.includes(id),
+    }));
 }
 
 /**
- * Deletes again each row that the merge added to `localRecord`, if it is older than its entry in
- * `unsentDeletions`. A row that `localRecord` already had was restored from a backup, and stays.
+ * Corrects `mergedRecord` for the tombstones that were purged while sync was off, which
+ * `deletionsById` describes. `localRecord` is the record before the merge, if there was one.
  */
-export function applyUnsentDeletions(mergedRecord, localRecord, unsentDeletions) {
+export function applyPurgedDeletions(mergedRecord, localRecord, deletionsById) {
+  if (!listRows(mergedRecord).some(({ id }) => deletionsById.has(id))) return mergedRecord;
   const localRows = localRecord === undefined ? [] : listRows(localRecord);
-  const wasDeleted = ({ id, updatedAt }) =>
-    unsentDeletions.has(id) &&
-    updatedAt < unsentDeletions.get(id) &&
-    !localRows.some((row) => row.id === id);
-  if (!listRows(mergedRecord).some(wasDeleted)) return mergedRecord;
 
-  const applyDeletion = (row) =>
-    wasDeleted(row) ? { ...row, deleted: true, updatedAt: unsentDeletions.get(row.id) } : row;
+  function correctRow(row) {
+    const deletion = deletionsById.get(row.id);
+    if (deletion === undefined) return row;
+
+    const localRow = localRows.find(({ id }) => id === row.id);
+    if (localRow === undefined) {
+      const hasReturned = !deletion.isSent && row.updatedAt < deletion.deletedAt;
+      return hasReturned ? { ...row, deleted: true, updatedAt: deletion.deletedAt } : row;
+    }
+    // A row restored from a backup keeps its old `updatedAt`, but supersedes its own deletion.
+    const isRestoreLost = !localRow.deleted && row.deleted && row.updatedAt <= deletion.deletedAt;
+    return isRestoreLost ? { ...localRow, updatedAt: row.updatedAt + 1 } : row;
+  }
+
   return applyLocalChanges(mergedRecord, {
-    event: applyDeletion(mergedRecord.event),
-    reminders: mergedRecord.reminders.map(applyDeletion),
-    giftIdeas: mergedRecord.giftIdeas.map(applyDeletion),
+    event: correctRow(mergedRecord.event),
+    reminders: mergedRecord.reminders.map(correctRow),
+    giftIdeas: mergedRecord.giftIdeas.map(correctRow),
   });
 }

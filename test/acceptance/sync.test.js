@@ -89,7 +89,7 @@ describe('Erase all data', () => {
 
     expect(services.storage.items.size).toBe(0);
     expect(services.toast.messages).toEqual(['All data erased']);
-    expect(screen.queryByText('Erase for good?')).toBeNull();
+    expect(screen.queryByText('Erase permanently?')).toBeNull();
   });
 
   test('erases nothing and starts over after Cancel in the second step', async () => {

@@ -1,13 +1,14 @@
 import { isEventUnsent, mergeRecord } from '../../domain/merge';
-import { applyUnsentDeletions } from '../../domain/tombstones';
+import { applyPurgedDeletions } from '../../domain/tombstones';
 
 /**
  * Merges what iCloud is known to hold into the event store. A change is `{ id, rows }`, with
  * `rows: null` if iCloud has no record of that event. Such an event was purged, unless its row is
  * unsent: then it is new, edited or restored, and stays.
  */
-export async function applyChanges(events, changes, unsentDeletions = new Map()) {
+export async function applyChanges(events, changes, purgedDeletions = []) {
   const { updateRecords, removeRecords } = events.getState();
+  const deletionsById = new Map(purgedDeletions.map((deletion) => [deletion.id, deletion]));
   const savedChanges = changes.filter(({ rows }) => rows !== null);
   const missingIds = changes.filter(({ rows }) => rows === null).map(({ id }) => id);
 
@@ -15,7 +16,7 @@ export async function applyChanges(events, changes, unsentDeletions = new Map())
     savedChanges
       .map(({ id, rows }) => {
         const localRecord = records.get(id);
-        return applyUnsentDeletions(mergeRecord(localRecord, rows), localRecord, unsentDeletions);
+        return applyPurgedDeletions(mergeRecord(localRecord, rows), localRecord, deletionsById);
       })
       .filter((record) => record !== records.get(record.event.id)),
   );

@@ -1,5 +1,5 @@
 import { listRows } from '../../domain/records';
-import { isExpiredTombstone, listUnsentDeletions, purgeChildRows } from '../../domain/tombstones';
+import { isExpiredTombstone, listDeletions, purgeChildRows } from '../../domain/tombstones';
 import { readSyncState, updateSyncState } from './syncState';
 
 /** Purges expired tombstones while sync is off. With sync on, the push purges them. */
@@ -12,11 +12,12 @@ export async function purgeLocalTombstones({ storage, events, clock }) {
   const affectedRecords = listAffectedRecords(events.getState().records);
   if (affectedRecords.length === 0) return;
 
-  // If this device has ever synced, iCloud may still hold the live rows.
-  const { zoneId, unsentDeletions } = await readSyncState(storage);
+  // If this device has ever synced, iCloud may still hold versions of these rows.
+  const { zoneId, purgedDeletions } = await readSyncState(storage);
   if (zoneId !== null) {
-    const entries = new Map([...unsentDeletions, ...affectedRecords.flatMap(listUnsentDeletions)]);
-    await updateSyncState(storage, { unsentDeletions: [...entries] });
+    await updateSyncState(storage, {
+      purgedDeletions: [...purgedDeletions, ...affectedRecords.flatMap(listDeletions)],
+    });
   }
 
   const { removeRecords, updateRecords } = events.getState();

@@ -54,12 +54,12 @@ export async function pullRecords({ remote, storage, events }, { retriesSkipped 
     ...state.skippedIds.filter((id) => !changesById.has(id)),
     ...changes.filter((change) => !isMergeable(change)).map(({ id }) => id),
   ];
-  await applyChanges(events, changes.filter(isMergeable), new Map(state.unsentDeletions));
+  await applyChanges(events, changes.filter(isMergeable), state.purgedDeletions);
   await updateSyncState(storage, {
     changeToken,
     skippedIds,
     // A deletion may concern a row of a skipped event.
-    unsentDeletions: skippedIds.length > 0 ? state.unsentDeletions : [],
+    purgedDeletions: skippedIds.length > 0 ? state.purgedDeletions : [],
   });
   return new Set(skippedIds);
 }

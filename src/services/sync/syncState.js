@@ -14,8 +14,10 @@ const stateSchema = v.object({
   unmarkedIds: v.array(v.string()),
   // Events whose remote copy is not merged, and so must not be overwritten.
   skippedIds: v.array(v.string()),
-  // `[rowId, deletedAt]` for each unsent tombstone that was purged while sync was off.
-  unsentDeletions: v.array(v.tuple([v.string(), v.number()])),
+  // The tombstones that were purged while sync was off, oldest purge first.
+  purgedDeletions: v.array(
+    v.object({ id: v.string(), deletedAt: v.number(), isSent: v.boolean() }),
+  ),
 });
 
 const INITIAL_STATE = {
@@ -24,7 +26,7 @@ const INITIAL_STATE = {
   changeToken: null,
   unmarkedIds: [],
   skippedIds: [],
-  unsentDeletions: [],
+  purgedDeletions: [],
 };
 
 /** An unreadable state cannot rule out a change of account, so it counts as a lost link. */

@@ -194,15 +194,22 @@ describe('with sync off', () => {
     expect(listTitles(phone)).toEqual(['Samir']);
   });
 
-  test('a purged event restored from a backup stays once sync is on again', async () => {
-    const { phone } = await startSyncedDevices();
+  test.each([
+    ['sent', 'available'],
+    ['unsent', 'offline'],
+  ])('a restore from a backup outlasts a purged tombstone that was %s', async (_, iCloudState) => {
+    const { account, phone } = await startSyncedDevices();
     const backupRecord = getRecord(phone, 'sam');
+    await setICloudState(phone, iCloudState);
+    await deleteRow(phone, 'sam');
     await setSyncEnabled(phone, false);
-    await deleteAndPurgeRow(phone, 'sam');
+    advanceDays(31);
+    await setICloudState(phone, 'available');
     await restoreRecord(phone, backupRecord);
 
     await setSyncEnabled(phone, true);
 
     expect(listTitles(phone)).toEqual(['Sam']);
+    expect(listRemoteRecords(account)).toMatchObject([{ event: { deleted: false } }]);
   });
 });
