@@ -6,40 +6,44 @@ import { useHaptics } from './useHaptics';
 import { useServices } from './useRuntime';
 import { useDeviceStore, useTranslator } from './useStores';
 
+function getToastKey(status, { repeat }) {
+  if (status !== 'added') return `addToCalendar.${status}.title`;
+  return repeat === 'custom' ? 'addToCalendar.addedNextDate' : 'addToCalendar.added';
+}
+
 /** `status` is `idle`, `pending`, `added`, `denied`, `noCalendar` or `failed`. */
 export function useAddToCalendar(occurrence) {
-  const { repeat, updatedAt } = occurrence.event;
-  const { deviceCalendar, system, toast } = useServices();
+  const { event } = occurrence;
+  const { deviceCalendar, logger, system, toast } = useServices();
   const { getText } = useTranslator();
   const { playImpact } = useHaptics();
   const showErrorToast = useErrorToast();
   const timeZone = useDeviceStore((state) => state.timeZone);
   const [lastResult, setLastResult] = useState(null);
 
-  const { runAction, isPending, error } = useAsyncAction(async () => {
-    const isGranted = (await deviceCalendar.requestPermission()) === 'granted';
-    const status = isGranted ? await deviceCalendar.addEvent(occurrence, timeZone) : 'denied';
-    setLastResult({ status, updatedAt });
-
-    if (status === 'denied') toast.showToast(getText('addToCalendar.denied.toast'));
-    if (status === 'added') {
-      playImpact();
-      const toastName = repeat === 'custom' ? 'nextDateToast' : 'toast';
-      toast.showToast(getText(`addToCalendar.added.${toastName}`));
+  async function copyEvent() {
+    try {
+      if ((await deviceCalendar.requestPermission()) === 'denied') return 'denied';
+      return await deviceCalendar.addEvent(occurrence, timeZone);
+    } catch (error) {
+      logger.logError(error);
+      return 'failed';
     }
-  });
-
-  function getStatus() {
-    if (isPending) return 'pending';
-    if (error !== null) return 'failed';
-    // The calendar's copy does not follow edits, so an edited event can be added again.
-    return lastResult?.updatedAt === updatedAt ? lastResult.status : 'idle';
   }
+
+  const { runAction, isPending } = useAsyncAction(async () => {
+    const status = await copyEvent();
+    setLastResult({ status, updatedAt: event.updatedAt });
+    toast.showToast(getText(getToastKey(status, event)));
+    if (status === 'added') playImpact();
+  });
 
   function openSettings() {
     setLastResult(null);
     system.openSettings().catch(showErrorToast);
   }
 
-  return { status: getStatus(), addToCalendar: runAction, openSettings };
+  // The calendar's copy does not follow edits, so an edited event can be added again.
+  const settledStatus = lastResult?.updatedAt === event.updatedAt ? lastResult.status : 'idle';
+  return { status: isPending ? 'pending' : settledStatus, addToCalendar: runAction, openSettings };
 }

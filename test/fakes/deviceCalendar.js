@@ -1,7 +1,4 @@
-/**
- * `promptAnswer` is what the user chooses in the system prompt. While `isFailing` is set,
- * `addEvent` rejects.
- */
+/** The user accepts the system prompt. While `isFailing` is set, `addEvent` rejects. */
 export function createFakeDeviceCalendar({
   permissions,
   hasWritableCalendar = true,
@@ -9,14 +6,11 @@ export function createFakeDeviceCalendar({
 }) {
   const deviceCalendar = {
     permission: permissions?.calendar ?? 'granted',
-    promptAnswer: 'granted',
     isFailing: isCalendarFailing,
     addedOccurrences: [],
 
     async requestPermission() {
-      if (deviceCalendar.permission === 'undetermined') {
-        deviceCalendar.permission = deviceCalendar.promptAnswer;
-      }
+      if (deviceCalendar.permission === 'undetermined') deviceCalendar.permission = 'granted';
       return deviceCalendar.permission;
     },
     async addEvent(occurrence) {

@@ -14,13 +14,13 @@ function createScenario(expectedTextKey, config) {
 
 export const SCENARIOS = {
   'detail-calendar-added': createScenario('exportActions.inCalendar'),
-  'detail-calendar-denied': createScenario('addToCalendar.denied.title', {
+  'detail-calendar-denied': createScenario('addToCalendar.denied.body', {
     permissions: { calendar: 'denied' },
   }),
-  'detail-calendar-none-writable': createScenario('addToCalendar.noCalendar.title', {
+  'detail-calendar-none-writable': createScenario('addToCalendar.noCalendar.body', {
     hasWritableCalendar: false,
   }),
-  'detail-calendar-failed': createScenario('addToCalendar.failed.title', {
+  'detail-calendar-failed': createScenario('addToCalendar.failed.body', {
     isCalendarFailing: true,
   }),
 };

@@ -4,7 +4,7 @@ import { DEFAULT_SETTINGS } from '../../../src/store/settings';
 import { createTestRecord } from '../../../test/support/factories';
 import { PREVIEW_NOW } from '../../browser/previewBrowser';
 import { createSampleData } from '../../data/sampleData';
-import { clickControl, LONG_TITLE, scrollToText } from '../actions';
+import { clickControl, LONG_TITLE } from '../actions';
 
 const BACKUP_URL = '/settings/backup';
 const CREATED_AT = PREVIEW_NOW - 9 * DAY_MS;
@@ -13,7 +13,7 @@ const [SAM, LANA, ...OTHER_EVENTS] = createSampleData(PREVIEW_NOW).events;
 /** Against these events, the backup updates Sam, brings back Lana and adds the others. */
 const LOCAL_EVENTS = [
   { ...SAM, title: 'Sam' },
-  { ...LANA, deleted: true },
+  { ...LANA, deleted: true, updatedAt: PREVIEW_NOW },
 ];
 
 function createBackupText(settings) {
@@ -54,9 +54,7 @@ export const SCENARIOS = {
   'backup-overview': { url: BACKUP_URL },
   'backup-empty': { url: BACKUP_URL, config: { events: [] } },
   'backup-unreadable': { url: BACKUP_URL, config: { storageEntries: [['event/broken', '{']] } },
-  'backup-refused': createRestoreScenario(createBackupText().slice(0, 200), (page, getText) =>
-    scrollToText(page, getText('backup.choose.failed')),
-  ),
+  'backup-refused': createRestoreScenario(createBackupText().slice(0, 200)),
   'restore-preview': createRestoreScenario(createBackupText()),
   'restore-preferences': createRestoreScenario(
     createBackupText({ theme: 'dark', defaultReminderTime: '08:30', widgetEventId: 'lana' }),

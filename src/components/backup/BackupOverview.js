@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 
 import { parseBackup, toBackupRecord } from '../../domain/backupFile';
 import { listLiveRecords } from '../../domain/records';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useEventStore, useTranslator } from '../../hooks/useStores';
@@ -13,6 +12,8 @@ import { pickTextFile } from '../../services/pickTextFile';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { FieldError } from '../common/FieldError';
+import { Footer } from '../common/Footer';
 import { MessageState } from '../common/MessageState';
 import { ContentCounts } from './ContentCounts';
 
@@ -20,7 +21,8 @@ import { ContentCounts } from './ContentCounts';
 export function BackupOverview({ onPreview }) {
   const runtime = useRuntime();
   const { colors } = useTheme();
-  const { getText } = useTranslator();
+  const translator = useTranslator();
+  const { getText } = translator;
   const records = useEventStore((state) => state.records);
   const unreadableCount = useEventStore((state) => state.unreadableIds.size);
   const backupRecords = useMemo(() => listLiveRecords(records).map(toBackupRecord), [records]);
@@ -41,49 +43,48 @@ export function BackupOverview({ onPreview }) {
   });
 
   return (
-    <MessageState
-      icon="archive-outline"
-      title={getText(hasEvents ? 'backup.intro.title' : 'backup.empty.title')}
-      body={getText(hasEvents ? 'backup.intro.body' : 'backup.empty.body')}
-    >
-      {hasEvents && <ContentCounts records={backupRecords} />}
-      {unreadableCount > 0 && (
-        <Banner
-          icon="warning-outline"
-          title={getText('unreadable.title', { count: unreadableCount })}
-          body={getText('backup.unreadableBody')}
-        />
-      )}
-      {error !== null && <ActionError actionName={lastActionName} error={error} />}
-      {hasEvents && (
+    <>
+      <MessageState
+        icon="archive-outline"
+        title={getText(hasEvents ? 'backup.intro.title' : 'backup.empty.title')}
+        body={getText(hasEvents ? 'backup.intro.body' : 'backup.empty.body')}
+      >
+        {unreadableCount > 0 && (
+          <Banner
+            icon="warning-outline"
+            title={getText('unreadable.title', { count: unreadableCount })}
+            body={getText('backup.unreadableBody')}
+          />
+        )}
+        {hasEvents && (
+          <>
+            <ContentCounts records={backupRecords} />
+            <AppText variant="caption" color={colors.secondaryText} align="center">
+              {getText('backup.privacyNote')}
+            </AppText>
+          </>
+        )}
+      </MessageState>
+      <Footer>
+        {error !== null && (
+          <FieldError message={formatError(translator, error, `backup.${lastActionName}.failed`)} />
+        )}
+        {hasEvents && (
+          <Button
+            icon="share-outline"
+            label={getText('backup.share.label')}
+            isBusy={isPending && lastActionName === 'share'}
+            onPress={() => runAction('share')}
+          />
+        )}
         <Button
-          icon="share-outline"
-          label={getText('backup.share.label')}
-          isBusy={isPending && lastActionName === 'share'}
-          onPress={() => runAction('share')}
+          variant={hasEvents ? 'secondary' : 'primary'}
+          icon="folder-open-outline"
+          label={getText('backup.choose.label')}
+          isBusy={isPending && lastActionName === 'choose'}
+          onPress={() => runAction('choose')}
         />
-      )}
-      <Button
-        variant={hasEvents ? 'secondary' : 'primary'}
-        icon="folder-open-outline"
-        label={getText('backup.choose.label')}
-        isBusy={isPending && lastActionName === 'choose'}
-        onPress={() => runAction('choose')}
-      />
-      {hasEvents && (
-        <AppText variant="caption" color={colors.secondaryText} align="center">
-          {getText('backup.privacyNote')}
-        </AppText>
-      )}
-    </MessageState>
+      </Footer>
+    </>
   );
-}
-
-function ActionError({ actionName, error }) {
-  const translator = useTranslator();
-  const title = translator.getText(`backup.${actionName}.failed`);
-  const body = formatError(translator, error, 'errors.actionFailed');
-  useAnnouncement(body);
-
-  return <Banner icon="warning-outline" title={title} body={body} />;
 }

@@ -19,12 +19,12 @@ export const ContentCounts = memo(function ContentCounts({ records }) {
   return (
     <Card style={[styles.card, !isLargeText && styles.row]}>
       {Object.entries(countsByName).map(([name, count]) => (
-        <View accessible key={name} style={!isLargeText && styles.column}>
-          <AppText variant="title" color={colors.accent} align="center">
-            {formatNumber(count)}
-          </AppText>
+        <View accessible key={name} style={isLargeText ? styles.line : styles.column}>
           <AppText variant="caption" color={colors.secondaryText} align="center">
             {getText(`backup.contents.${name}`)}
+          </AppText>
+          <AppText variant="title" color={colors.accent} align="center">
+            {formatNumber(count)}
           </AppText>
         </View>
       ))}
@@ -36,4 +36,11 @@ const styles = StyleSheet.create({
   card: { gap: 8, paddingHorizontal: 8 },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 8,
+  },
 });

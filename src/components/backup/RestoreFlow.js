@@ -47,7 +47,13 @@ export function RestoreFlow({ backup, plan, onCancel }) {
           <FieldError message={formatError(translator, error, 'restore.failed')} />
         )}
         {isPending ? (
-          <Button isBusy label={getText('restore.progress', { storedCount, totalCount })} />
+          <Button
+            isBusy
+            label={getText(storedCount === 0 ? 'restore.starting' : 'restore.progress', {
+              storedCount,
+              totalCount,
+            })}
+          />
         ) : (
           <View style={styles.actions}>
             <Button

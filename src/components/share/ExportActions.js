@@ -29,8 +29,9 @@ export function ExportActions({ occurrence }) {
           icon={isAdded ? 'checkmark-circle' : 'calendar-outline'}
           label={getText(isAdded ? 'exportActions.inCalendar' : 'exportActions.addToCalendar')}
           isBusy={status === 'pending'}
-          disabled={isAdded}
-          onPress={addToCalendar}
+          // `disabled` would fade the label below the minimum contrast.
+          aria-disabled={isAdded}
+          onPress={isAdded ? undefined : addToCalendar}
           style={styles.button}
         />
       </View>
