@@ -40,7 +40,7 @@ export function PreferenceChanges({ backup, preferences }) {
           {widgetEventId !== undefined && (
             <ListRow
               icon="grid-outline"
-              label={getText('restore.widgetEvent')}
+              label={getText('widget.event')}
               value={backup.records.find(isPinned).event.title}
             />
           )}
