@@ -1,0 +1,70 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { createAllRows } from '../../domain/eventSearch';
+import { useFilteredAgenda } from '../../hooks/useFilteredAgenda';
+import { useTranslator } from '../../hooks/useStores';
+import { useTabListRef } from '../../hooks/useTabListRef';
+import { GUTTER } from '../../theme/layout';
+import { SearchField } from '../common/SearchField';
+import { SectionLabel } from '../common/Section';
+import { VirtualList } from '../common/VirtualList';
+import { ADD_BUTTON_CLEARANCE } from '../events/AddEventButton';
+import { EventCard } from '../events/EventCard';
+import { CategoryFilter } from './CategoryFilter';
+import { NoMatchState } from './NoMatchState';
+
+const EMPTY_FILTER = { query: '', category: null };
+
+export function SearchableEventList() {
+  const { getText } = useTranslator();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const agenda = useFilteredAgenda(filter);
+  const rows = useMemo(() => createAllRows(agenda), [agenda]);
+  const listRef = useTabListRef(filter);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <View style={styles.search}>
+        <SearchField
+          label={getText('all.search')}
+          value={filter.query}
+          onChangeText={(query) => setFilter({ ...filter, query })}
+        />
+      </View>
+      <CategoryFilter
+        selectedCategory={filter.category}
+        onSelect={(category) => setFilter({ ...filter, category })}
+      />
+      {rows.length === 0 ? (
+        <NoMatchState onClear={() => setFilter(EMPTY_FILTER)} />
+      ) : (
+        <VirtualList
+          ref={listRef}
+          data={rows}
+          renderItem={renderRow}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.type}
+          bottomPadding={ADD_BUTTON_CLEARANCE}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function renderRow({ item: row }) {
+  if (row.type === 'section') return <SectionHeader sectionName={row.sectionName} />;
+  return <EventCard occurrence={row.occurrence} />;
+}
+
+function SectionHeader({ sectionName }) {
+  const { getText } = useTranslator();
+  return <SectionLabel style={styles.sectionHeader}>{getText(`tabs.${sectionName}`)}</SectionLabel>;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  search: { paddingHorizontal: GUTTER },
+  sectionHeader: { paddingTop: 6, paddingBottom: 8 },
+});
