@@ -1,0 +1,31 @@
+import { useMemo, useState } from 'react';
+
+import { addMonths, getMonthStart } from '../domain/calendarDate';
+import { canAddMonths, groupEventsByDate } from '../domain/calendarMonth';
+import { listLiveRecords } from '../domain/records';
+import { useDeviceStore, useEventStore } from './useStores';
+
+/** The visible month and its events. It follows today's date unless the user chose another month. */
+export function useCalendarMonth() {
+  const records = useEventStore((state) => state.records);
+  const currentMonthStart = useDeviceStore((state) => getMonthStart(state.today));
+  const [selectedMonthStart, setSelectedMonthStart] = useState(null);
+  const monthStart = selectedMonthStart ?? currentMonthStart;
+
+  const events = useMemo(() => listLiveRecords(records).map(({ event }) => event), [records]);
+  const eventsByDate = useMemo(() => groupEventsByDate(events, monthStart), [events, monthStart]);
+
+  function shiftMonth(monthCount) {
+    if (!canAddMonths(monthStart, monthCount)) return;
+    const targetMonthStart = addMonths(monthStart, monthCount);
+    setSelectedMonthStart(targetMonthStart === currentMonthStart ? null : targetMonthStart);
+  }
+
+  return {
+    monthStart,
+    eventsByDate,
+    isCurrentMonth: monthStart === currentMonthStart,
+    shiftMonth,
+    showCurrentMonth: () => setSelectedMonthStart(null),
+  };
+}
