@@ -2,7 +2,6 @@ import { SearchableEventList } from '../../src/components/all/SearchableEventLis
 import { MessageState } from '../../src/components/common/MessageState';
 import { Screen } from '../../src/components/common/Screen';
 import { TabHeader } from '../../src/components/common/TabHeader';
-import { AddEventButton } from '../../src/components/events/AddEventButton';
 import { NoEventsState } from '../../src/components/events/NoEventsState';
 import { useAgendaStore, useEventStore, useTranslator } from '../../src/hooks/useStores';
 
@@ -14,7 +13,6 @@ export default function AllScreen() {
     <Screen>
       <TabHeader title={getText('all.title')} />
       {hasEvents ? <SearchableEventList /> : <EmptyState />}
-      {hasEvents && <AddEventButton />}
     </Screen>
   );
 }

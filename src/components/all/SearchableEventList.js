@@ -10,7 +10,7 @@ import { GUTTER } from '../../theme/layout';
 import { SearchField } from '../common/SearchField';
 import { SectionLabel } from '../common/Section';
 import { VirtualList } from '../common/VirtualList';
-import { ADD_BUTTON_CLEARANCE } from '../events/AddEventButton';
+import { ADD_BUTTON_CLEARANCE, AddEventButton } from '../events/AddEventButton';
 import { EventCard } from '../events/EventCard';
 import { CategoryFilter } from './CategoryFilter';
 import { NoMatchState } from './NoMatchState';
@@ -49,6 +49,7 @@ export function SearchableEventList() {
           bottomPadding={ADD_BUTTON_CLEARANCE}
         />
       )}
+      {rows.length > 0 && <AddEventButton />}
     </KeyboardAvoidingView>
   );
 }

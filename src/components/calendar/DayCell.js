@@ -51,7 +51,7 @@ function selectCellColors(colors, { isToday, isSelected }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingHorizontal: 3, paddingVertical: 1 },
+  cell: { padding: 1 },
   highlight: {
     minHeight: 50,
     alignItems: 'center',

@@ -3,8 +3,8 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { MAX_DOT_COUNT, selectDotCategories } from '../../domain/calendarMonth';
 import { useTheme } from '../../hooks/useTheme';
 
-const DOT_RADIUS = 3.25;
-const SLOT_SIZE = 8.5;
+const DOT_RADIUS = 3;
+const SLOT_SIZE = 8;
 const SLOT_CENTER = SLOT_SIZE / 2;
 
 /** One dot per event in its category's colour, and a plus sign for those past `MAX_DOT_COUNT`. */
