@@ -109,6 +109,12 @@ describe('an open row', () => {
     expect(queryButton('Delete')).toBeNull();
   });
 
+  test('closes when the list scrolls', () => {
+    fireEvent(screen.getByText('Trip'), 'scrollBeginDrag');
+
+    expect(queryButton('Delete')).toBeNull();
+  });
+
   test('deletes one event on a double tap', async () => {
     await pressControl('Delete');
     await pressControl('Delete');
