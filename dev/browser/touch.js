@@ -2,19 +2,27 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { TRANSITION_MS } from '../../src/theme/layout';
 
+const MAX_POLL_COUNT = 50;
 const MOVE_STEP_COUNT = 10;
 const REST_DURATION_MS = 150;
 
-/** Resolves to the bounding box of `locator` once it is unchanged for a transition's duration. */
+/** Waits on the page's own clock, which drives its animations and lags on a busy machine. */
+function waitForPageTime(page, durationMs) {
+  return page.evaluate(`new Promise((resolve) => setTimeout(resolve, ${durationMs}))`);
+}
+
+/** Resolves to the bounding box of `locator` once it has slid into view and stopped moving. */
 export async function getStableBox(locator) {
+  const page = locator.page();
   let previousBox = null;
-  let box = await locator.boundingBox();
-  while (box === null || !isDeepStrictEqual(box, previousBox)) {
-    await locator.page().waitForTimeout(TRANSITION_MS);
+  for (let attempt = 0; attempt < MAX_POLL_COUNT; attempt += 1) {
+    const box = await locator.boundingBox();
+    const isInView = box !== null && box.y < page.viewportSize().height;
+    if (isInView && isDeepStrictEqual(box, previousBox)) return box;
     previousBox = box;
-    box = await locator.boundingBox();
+    await waitForPageTime(page, TRANSITION_MS);
   }
-  return box;
+  throw new Error(`${locator} has no stable bounding box after ${MAX_POLL_COUNT} polls`);
 }
 
 /** Taps the centre of `locator`. `locator.tap` may first scroll to it, which would turn a wheel. */
@@ -43,7 +51,7 @@ export async function dragTouch(locator, { deltaX = 0, deltaY = 0 }) {
   for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
     await dispatchTouch('touchMove', step / MOVE_STEP_COUNT);
   }
-  await page.waitForTimeout(REST_DURATION_MS);
+  await waitForPageTime(page, REST_DURATION_MS);
   await dispatchTouch('touchEnd', 1);
   await session.detach();
 }
