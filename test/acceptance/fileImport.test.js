@@ -44,6 +44,15 @@ test('a bad row is listed with its number, its value and the cause', async () =>
   expect(screen.getByText(/^Not a valid date/)).toBeOnTheScreen();
 });
 
+test('Show all lists the skipped rows after the first two', async () => {
+  await openFile(`${ONE_BAD_ROW}\nOmar,soon\nNora,later`);
+  expect(screen.queryByText('Row 6: Nora')).toBeNull();
+
+  await pressControl('Show all');
+
+  expect(screen.getByText('Row 6: Nora')).toBeOnTheScreen();
+});
+
 test('an event that is already present shows as "Added"', async () => {
   await openFile(ONE_BAD_ROW, { events: [{ title: 'Sam', date: '1990-04-15' }] });
 
@@ -74,7 +83,7 @@ test('the answer about the date order does not carry over to the next file', asy
 
   await pressControl('family.csv, Choose another file');
 
-  expect(screen.getByText('Which date is 03/04/1990?')).toBeOnTheScreen();
+  expect(screen.getByText('Which date is this?')).toBeOnTheScreen();
 });
 
 test('cancelling the picker keeps the introduction', async () => {

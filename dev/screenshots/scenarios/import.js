@@ -69,7 +69,9 @@ export const SCENARIOS = {
   ),
   'import-contacts-denied': createContactScenario({ permissions: { contacts: 'denied' } }),
   'import-contacts-none': createContactScenario({ contacts: [] }),
-  'import-contacts-list': createContactScenario(),
+  'import-contacts-list': createContactScenario({}, (page) =>
+    clickControl(page, 'Aunt Shirin', 'checkbox'),
+  ),
   'import-contacts-some-added': createContactScenario({
     contacts: [DAD, { ...DAD, id: 'long', name: LONG_TITLE }, ...SAMPLE_CONTACTS.slice(5, 8)],
   }),

@@ -100,14 +100,15 @@ function CandidateCard({ input, caption, accessory, children }) {
 }
 
 function CandidateAvatar({ input }) {
-  const { text, tint } = useTheme().categories[input.category];
-  if (input.contactId === null)
+  const { colors } = useTheme();
+  if (input.contactId === null) {
     return <CategoryTile category={input.category} size={AVATAR_SIZE} />;
+  }
 
   const [initial] = input.title;
   return (
-    <View style={[styles.avatar, { backgroundColor: tint }]}>
-      <AppText variant="heading" color={text} align="center">
+    <View style={[styles.avatar, { backgroundColor: colors.accentTint }]}>
+      <AppText variant="heading" color={colors.accent} align="center">
         {initial.toUpperCase()}
       </AppText>
     </View>

@@ -1,15 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import { createYearlessDate } from '../../domain/import/candidates';
 import { createCsvPreview } from '../../domain/import/csvPreview';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { Button } from '../common/Button';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
-import { MessageState } from '../common/MessageState';
+import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportPreview } from './ImportPreview';
-
-const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 
 /** Asks for the date order if the file leaves it open, then lists the file's rows. */
 export function FilePreview({ file, onChooseFile }) {
@@ -18,18 +14,13 @@ export function FilePreview({ file, onChooseFile }) {
   const today = useDeviceStore((state) => state.today);
   const [chosenOrder, setChosenOrder] = useState(null);
   const preview = useMemo(() => {
-    const needsOrder = csv.ambiguousDate !== null && chosenOrder === null;
+    const needsOrder = csv.ambiguousEntry !== null && chosenOrder === null;
     return needsOrder ? null : createCsvPreview(csv, chosenOrder, today);
   }, [chosenOrder, csv, today]);
 
-  if (preview === null)
-    return (
-      <DateOrderQuestion
-        ambiguousDate={csv.ambiguousDate}
-        today={today}
-        onChoose={setChosenOrder}
-      />
-    );
+  if (preview === null) {
+    return <DateOrderQuestion entry={csv.ambiguousEntry} onChoose={setChosenOrder} />;
+  }
 
   const header = (
     <RowGroup>
@@ -50,28 +41,4 @@ export function FilePreview({ file, onChooseFile }) {
     </RowGroup>
   );
   return <ImportPreview source="fileImport" preview={preview} header={header} />;
-}
-
-/** Both answers look the same, so that neither reads as a recommendation. */
-function DateOrderQuestion({ ambiguousDate, today, onChoose }) {
-  const { getText, formatDate } = useTranslator();
-  return (
-    <MessageState
-      icon="calendar-outline"
-      title={getText('fileImport.order.title', { date: ambiguousDate.text })}
-      body={getText('fileImport.order.body')}
-    >
-      {DATE_ORDERS.map((order) => (
-        <Button
-          key={order}
-          variant="secondary"
-          label={getText('fileImport.order.answer', {
-            date: formatDate(createYearlessDate(ambiguousDate[order], today), 'day'),
-            order: getText(`fileImport.order.${order}`),
-          })}
-          onPress={() => onChoose(order)}
-        />
-      ))}
-    </MessageState>
-  );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '../../hooks/useStores';
@@ -28,25 +28,31 @@ export function ImportList({ source, preview, selection, header }) {
   const { getText } = useTranslator();
   const hasCandidates = candidates.length > 0;
   const isSearching = query !== '';
-  const [isExpanded, setIsExpanded] = useState(!hasCandidates);
+  const isCollapsible = hasCandidates && problems.length > COLLAPSED_PROBLEM_COUNT;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = isCollapsible && !isExpanded;
+  const listRef = useRef(null);
+
+  function handleQueryChange(text) {
+    selection.setQuery(text);
+    listRef.current.scrollToTop();
+  }
 
   const rows = useMemo(() => {
-    const visibleProblems = isExpanded ? problems : problems.slice(0, COLLAPSED_PROBLEM_COUNT);
+    const visibleProblems = isCollapsed ? problems.slice(0, COLLAPSED_PROBLEM_COUNT) : problems;
     return [
       ...createRows('problem', isSearching ? [] : visibleProblems),
       ...createRows('new', newMatches),
       ...createRows('added', addedMatches),
     ];
-  }, [addedMatches, isExpanded, isSearching, newMatches, problems]);
+  }, [addedMatches, isCollapsed, isSearching, newMatches, problems]);
 
   const rowRenderers = {
     problemHeading: () => (
       <ListHeading
         title={getText(`${source}.skipped`, { count: problems.length })}
         actionLabel={getText(isExpanded ? 'importList.showFewer' : 'importList.showAll')}
-        onAction={
-          problems.length > COLLAPSED_PROBLEM_COUNT ? () => setIsExpanded(!isExpanded) : undefined
-        }
+        onAction={isCollapsible ? () => setIsExpanded(!isExpanded) : undefined}
       />
     ),
     problem: (problem) => <ProblemRow source={source} problem={problem} />,
@@ -83,11 +89,12 @@ export function ImportList({ source, preview, selection, header }) {
           <SearchField
             label={getText('importList.search')}
             value={query}
-            onChangeText={selection.setQuery}
+            onChangeText={handleQueryChange}
           />
         </View>
       )}
       <VirtualList
+        ref={listRef}
         data={rows}
         renderItem={({ item: row }) => rowRenderers[row.type](row.item)}
         keyExtractor={(row) => row.key}

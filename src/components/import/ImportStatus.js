@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';
+import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { MessageState } from '../common/MessageState';
 
@@ -37,14 +38,25 @@ export function ImportProgress({ storedCount, totalCount }) {
 }
 
 export function ImportResult({ source, importedCount, problemCount }) {
+  const { colors } = useTheme();
   const { getText } = useTranslator();
   const title = getText(`${source}.imported`, { count: importedCount });
-  const sentences = [getText('importList.resultBody', { count: importedCount })];
-  if (problemCount > 0) sentences.push(`${getText(`${source}.skipped`, { count: problemCount })}.`);
+  const body = getText('importList.resultBody', { count: importedCount });
   useAnnouncement(title);
 
   return (
-    <MessageState icon="checkmark" title={title} body={sentences.join('\n')}>
+    <MessageState icon="checkmark" title={title} body={body}>
+      {problemCount > 0 && (
+        <View style={styles.skipped}>
+          <Badge
+            isLarge
+            icon="warning-outline"
+            label={getText(`${source}.skipped`, { count: problemCount })}
+            color={colors.danger}
+            backgroundColor={colors.dangerTint}
+          />
+        </View>
+      )}
       <Button label={getText('common.done')} onPress={() => router.back()} />
     </MessageState>
   );
@@ -52,4 +64,5 @@ export function ImportResult({ source, importedCount, problemCount }) {
 
 const styles = StyleSheet.create({
   bar: { height: 8, borderRadius: RADII.pill },
+  skipped: { alignItems: 'center', marginBottom: 10 },
 });

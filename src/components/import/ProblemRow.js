@@ -23,7 +23,7 @@ export function ProblemRow({ source, problem }) {
 
   return (
     <Card accessible style={styles.card}>
-      {!isLargeText && <IconCircle icon="alert" size={AVATAR_SIZE} tone="danger" />}
+      {!isLargeText && <IconCircle icon="warning-outline" size={AVATAR_SIZE} tone="danger" />}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {rowNumber === undefined ? title : getText('importList.rowTitle', { rowNumber, title })}

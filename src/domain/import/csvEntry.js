@@ -29,7 +29,7 @@ function readName({ name, middleName, lastName, alternativeName }) {
  * Next to a name, the title cell is an occasion, such as "Graduation" or "Birthday". Next to a
  * birthday or anniversary column it is a job title or a form of address.
  */
-function readTitle({ fields, dateField }) {
+export function readTitle({ fields, dateField }) {
   const name = readName(fields);
   if (name === '') return normalizeTitle(fields.title || fields.organization);
 

@@ -28,8 +28,8 @@ function createEntries(row, isAddressBook) {
 }
 
 /**
- * Returns `{ entries, dateOrder, ambiguousDate }`, or throws an `AppError`. `ambiguousDate` is null
- * unless the user must choose the date order, and then `{ text, dayFirst, monthFirst }`.
+ * Returns `{ entries, dateOrder, ambiguousEntry }`, or throws an `AppError`. `ambiguousEntry` is the
+ * entry to ask the user about if the dates leave their order open, and otherwise null.
  */
 export function parseCsv(text) {
   const { rows, isAddressBook } = readCsvTable(text);
@@ -39,16 +39,11 @@ export function parseCsv(text) {
   }
 
   const dateOrder = findDateOrder(entries.map((entry) => entry.parsedDate));
-  const example = entries.find((entry) => isAmbiguousDate(entry.parsedDate));
-  if (dateOrder !== null || example === undefined)
-    return { entries, dateOrder, ambiguousDate: null };
-
-  const { dayFirst, monthFirst } = example.parsedDate;
-  const ambiguousDate = { text: example.fields[example.dateField], dayFirst, monthFirst };
-  return { entries, dateOrder, ambiguousDate };
+  const ambiguousEntry = entries.find((entry) => isAmbiguousDate(entry.parsedDate)) ?? null;
+  return { entries, dateOrder, ambiguousEntry: dateOrder === null ? ambiguousEntry : null };
 }
 
-/** `chosenOrder` is the user's answer for a file with an `ambiguousDate`, and otherwise null. */
+/** `chosenOrder` is the user's answer for a file with an `ambiguousEntry`, and otherwise null. */
 export function createCsvPreview({ entries, dateOrder }, chosenOrder, today) {
   return createPreview(
     entries.map((entry) => readCsvEntry(entry, dateOrder ?? chosenOrder, today)),
