@@ -37,6 +37,11 @@ export function readTitle({ fields, dateField }) {
   return normalizeTitle(hasOccasion ? `${name}: ${fields.title}` : name);
 }
 
+/** In a row with both a birthday and an anniversary, the year cell belongs to the birthday. */
+function readYearCell({ fields, dateField }) {
+  return dateField === 'anniversary' && fields.birthday !== '' ? null : parseInteger(fields.year);
+}
+
 function readDateParts({ fields, dateField, parsedDate }, dateOrder) {
   const dateText = fields[dateField];
   if (dateText === '') throw new RowError('missingDate');
@@ -44,9 +49,7 @@ function readDateParts({ fields, dateField, parsedDate }, dateOrder) {
   if (parts === null) throw new RowError(parsedDate.cause ?? 'ambiguousDate', dateText);
   if (isFalseText(fields.yearMatter)) return { ...parts, year: null };
 
-  // A year column belongs to the birthday in a row that also has an anniversary.
-  const hasYearColumn = dateField !== 'anniversary' || fields.birthday === '';
-  const year = parts.year ?? (hasYearColumn ? parseInteger(fields.year) : null);
+  const year = parts.year ?? readYearCell({ fields, dateField });
   if (year === null) return parts;
 
   // This also rejects Hijri and Kurdish years, whose months are not the Gregorian ones.
@@ -89,6 +92,13 @@ function readRepeat({ fields, dateField }, category, { hasYear, isOrigin }) {
   return { repeat: isYearly ? 'yearly' : 'once' };
 }
 
+/** An earlier year in the year cell means that the date is a later occurrence, not the origin. */
+function readOriginYear(entry, dateYear, isOrigin) {
+  const statedYear = readYearCell(entry);
+  if (statedYear >= MIN_YEAR && statedYear < dateYear) return statedYear;
+  return isOrigin ? dateYear : null;
+}
+
 /** A category that the app lacks is kept as the first line of the note. */
 function readNote({ fields }) {
   const unknownCategory = findCategory(fields.category) === null ? fields.category : '';
@@ -123,7 +133,9 @@ function readCandidate(entry, title, dateOrder, today) {
     category,
     ...repeatFields,
     note: readNote(entry),
-    originYear: isOrigin && isBirthdayOrAnniversary(category) ? parts.year : null,
+    originYear: isBirthdayOrAnniversary(category)
+      ? readOriginYear(entry, parts.year, isOrigin)
+      : null,
   };
   return createCandidate(entry.id, fields, hasYear);
 }

@@ -36,6 +36,7 @@ test.each([
   ['Name,Date', 'Dentist,2027-03-01', 'other', 'once', null],
   ['Name,Birthday', 'Sam,2027-04-15', 'birthday', 'yearly', null],
   ['Name,Birthday,Year', 'Sam,15 April,1990', 'birthday', 'yearly', 1990],
+  ['Name,Birthday,Birth year', 'Sam,2026-04-15,1990', 'birthday', 'yearly', 1990],
   ['Name,Date,Category', 'Sam,1990-04-15,Friends', 'other', 'yearly', null],
   ['Name,Event,Date', 'Sam,Anniversary,2017-01-14', 'anniversary', 'yearly', 2017],
   ['Title,Date', "Sam's birthday,1990-04-15", 'birthday', 'yearly', 1990],
