@@ -7,7 +7,7 @@ import { IconCircle } from '../common/IconCircle';
 import { Confetti } from '../events/Confetti';
 import { CARD_HEIGHT, CARD_WIDTH } from './cardLayout';
 
-const RING_RADII = [64, 120, 180, 240];
+const RING_RADII = [78, 132, 186, 240];
 const ICON_SIZE = 66;
 const ICON_INSET = 30;
 const ICON_CENTER_INSET = ICON_INSET + ICON_SIZE / 2;
