@@ -9,7 +9,7 @@ function selectStatus({ permission, hasFailed }) {
   return hasFailed ? 'failed' : (permission ?? 'checking');
 }
 
-/** Shows whether alerts will arrive, and when the next one does. A press leads to the remedy. */
+/** Shows whether alerts will arrive, and when the next one does. */
 export function NotificationRow() {
   const { notifications, services } = useRuntime();
   const translator = useTranslator();
@@ -17,6 +17,7 @@ export function NotificationRow() {
   const showErrorToast = useErrorToast();
   const { now, today } = useDeviceStore();
   const status = useNotificationStore(selectStatus);
+  const needsAction = status !== 'granted' && status !== 'checking';
   // The plan keeps the alerts that have fired since the last scheduling run.
   const nextItem = useNotificationStore(({ plannedItems }) =>
     plannedItems.find((item) => item.fireAt > now),
@@ -24,7 +25,7 @@ export function NotificationRow() {
 
   function formatCaption() {
     if (status === 'checking') return null;
-    if (status !== 'granted') return getText(`settings.notificationHint.${status}`);
+    if (needsAction) return getText(`settings.notificationHint.${status}`);
     if (nextItem === undefined) return getText('settings.noNextAlert');
     return getText('settings.nextAlert', {
       instant: formatInstant(translator, nextItem.fireAt, today),
@@ -39,7 +40,8 @@ export function NotificationRow() {
 
   return (
     <ListRow
-      icon={status === 'granted' ? 'notifications-outline' : 'notifications-off-outline'}
+      icon={needsAction ? 'notifications-off-outline' : 'notifications-outline'}
+      tone={needsAction ? 'accent' : 'neutral'}
       label={getText('settings.notifications')}
       value={getText(`settings.notificationStatus.${status}`)}
       caption={formatCaption()}
