@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 
-import appIcon from '../../../assets/icon.png';
+import appIcon from '../../../assets/icon-small.png';
 import { useServices } from '../../hooks/useRuntime';
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
