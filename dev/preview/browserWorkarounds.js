@@ -19,6 +19,10 @@ export function simulateNativeComponents() {
     const textAlign = MIRRORED_ALIGNMENTS[StyleSheet.flatten(style).textAlign];
     return I18nManager.isRTL && textAlign ? { style: [style, { textAlign }] } : {};
   });
+  // react-native-web has no `submitBehavior`, and a multiline input submits only if it also blurs.
+  mapProps(TextInput, ({ submitBehavior, multiline = false }) =>
+    submitBehavior === 'submit' ? { blurOnSubmit: multiline } : {},
+  );
   mapProps(Switch, ({ thumbColor }) => ({
     activeThumbColor: thumbColor,
     dir: 'ltr',

@@ -13,6 +13,11 @@ textarea {
   outline: none;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .preview-page {
   display: flex;
   flex: 1;

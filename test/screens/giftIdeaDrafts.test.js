@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { deleteGiftIdea } from '../../src/domain/giftIdeas';
 import {
+  changeCategory,
   enterEditedText,
   listIdeaTexts,
   NEW_IDEA_LABEL,
@@ -119,4 +120,14 @@ test('an edit can be saved after another device deleted the idea', async () => {
   await pressControl('Save');
 
   expect(listIdeaTexts()).toEqual(['Lens']);
+});
+
+test('Back asks about text that a change of category has hidden', async () => {
+  await renderGiftIdeas();
+  enterText(NEW_IDEA_LABEL, 'Lens');
+  await changeCategory('Work');
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

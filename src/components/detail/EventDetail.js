@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isBirthdayOrAnniversary } from '../../domain/categories';
 import { useCurrentOccurrence } from '../../hooks/useCurrentOccurrence';
 import { useTranslator } from '../../hooks/useStores';
 import { GUTTER, SIZES } from '../../theme/layout';
@@ -53,7 +52,7 @@ export function EventDetail({ record, onDelete }) {
               </Card>
             </Section>
           )}
-          {isBirthdayOrAnniversary(event.category) && <GiftIdeaSection record={record} />}
+          <GiftIdeaSection record={record} />
           <WidgetPinSection occurrence={occurrence} />
         </View>
       </KeyboardAwareScrollView>

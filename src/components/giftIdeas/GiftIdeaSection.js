@@ -1,3 +1,4 @@
+import { isBirthdayOrAnniversary } from '../../domain/categories';
 import { compareGiftIdeas } from '../../domain/giftIdeas';
 import { useGiftIdeaDrafts } from '../../hooks/useGiftIdeaDrafts';
 import { useTranslator } from '../../hooks/useStores';
@@ -11,6 +12,10 @@ import { NewGiftIdeaRow } from './NewGiftIdeaRow';
 export function GiftIdeaSection({ record }) {
   const { getText } = useTranslator();
   const drafts = useGiftIdeaDrafts(record);
+  const discardDialog = <DiscardDialog {...drafts.discardDialogProps} />;
+  // A change of category hides unsaved text, and leaving the screen still asks about it.
+  if (!isBirthdayOrAnniversary(record.event.category)) return discardDialog;
+
   // An open editor stays when sync deletes its idea.
   const giftIdeas = record.giftIdeas
     .filter(({ id, deleted }) => !deleted || drafts.editedTexts.has(id))
@@ -48,7 +53,7 @@ export function GiftIdeaSection({ record }) {
         />
         {giftIdeas.map(renderGiftIdea)}
       </RowGroup>
-      <DiscardDialog {...drafts.discardDialogProps} />
+      {discardDialog}
     </Section>
   );
 }
