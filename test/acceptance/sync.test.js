@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createEventInput } from '../../src/domain/records';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/hooks/useEraseDialog';
 import { createFakeICloudAccount } from '../fakes/iCloudAccount';
-import { advanceTime, pressControl, renderApp, setSwitch } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 import { listRemoteTitles, listTitles, SAM, startDevice } from '../support/syncDevices';
 
 const SYNC_ON = { settings: { syncEnabled: true } };
@@ -12,8 +13,19 @@ function renderSettings(config) {
   return renderApp({ url: '/settings', events: [SAM], ...config });
 }
 
+/** Testing Library's role query and `toBeChecked` do not recognize Android's switch. */
 function getSyncSwitch() {
-  return screen.getByRole('switch', { name: 'iCloud Sync' });
+  return screen.getByLabelText('iCloud Sync');
+}
+
+function isSyncSwitchOn() {
+  const { on, value } = getSyncSwitch().props;
+  return Platform.OS === 'android' ? on : value;
+}
+
+async function turnSyncOn() {
+  fireEvent(getSyncSwitch(), 'valueChange', true);
+  await advanceTime();
 }
 
 test('check 12: an event from one device appears on the other once it comes online', async () => {
@@ -36,21 +48,21 @@ describe('the iCloud Sync row', () => {
     await renderSettings({ iCloud: 'slow' });
     expect(screen.getByText('Off')).toBeOnTheScreen();
 
-    await setSwitch('iCloud Sync', true);
+    await turnSyncOn();
     expect(screen.getByText('Syncing')).toBeOnTheScreen();
 
     await advanceTime(40_000);
     expect(screen.getByText('Up to date')).toBeOnTheScreen();
-    expect(getSyncSwitch()).toBeChecked();
+    expect(isSyncSwitchOn()).toBe(true);
   });
 
   test('stays off when iCloud is unavailable', async () => {
     await renderSettings({ iCloud: 'unavailable' });
 
-    await setSwitch('iCloud Sync', true);
+    await turnSyncOn();
 
     expect(screen.getByText('iCloud unavailable')).toBeOnTheScreen();
-    expect(getSyncSwitch()).not.toBeChecked();
+    expect(isSyncSwitchOn()).toBe(false);
   });
 
   test('says when iCloud storage is full', async () => {
@@ -63,9 +75,9 @@ describe('the iCloud Sync row', () => {
     const { services } = await renderSettings();
     services.storage.isFailing = true;
 
-    await setSwitch('iCloud Sync', true);
+    await turnSyncOn();
 
-    expect(getSyncSwitch()).not.toBeChecked();
+    expect(isSyncSwitchOn()).toBe(false);
     expect(services.toast.messages).toEqual(['That didn’t work. Please try again.']);
   });
 });
@@ -130,7 +142,7 @@ describe('Erase all data', () => {
 
     expect(listTitles(runtime)).toEqual([]);
     expect(listRemoteTitles(runtime.services.syncStore.account)).toEqual(['Sam']);
-    expect(getSyncSwitch()).not.toBeChecked();
+    expect(isSyncSwitchOn()).toBe(false);
   });
 
   test('erases iCloud too if that is chosen', async () => {
