@@ -5,7 +5,7 @@
  */
 export async function eraseAllData(runtime, { includesICloud }) {
   const { services, stores, notifications, reload, sync, widgets } = runtime;
-  const { storage } = services;
+  const { files, storage } = services;
 
   // Resetting the language can change the layout direction, which reloads the app.
   const releaseLock = reload.acquireLock();
@@ -17,6 +17,7 @@ export async function eraseAllData(runtime, { includesICloud }) {
     // Another version of the app may have written keys that no store knows.
     const remainingKeys = await storage.getAllKeys();
     if (remainingKeys.length > 0) await storage.removeItems(remainingKeys);
+    files.deleteSharedFile();
 
     await Promise.all([notifications.rescheduleNotifications(), widgets.updateWidgets()]);
   } finally {

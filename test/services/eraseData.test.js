@@ -47,6 +47,25 @@ test('erasing has cancelled every alert by the time it resolves', async () => {
   expect(phone.services.notifier.scheduledItems).toEqual([]);
 });
 
+test('erasing has emptied the widget snapshot by the time it resolves', async () => {
+  const phone = await startRuntime({ events: [SAM] });
+  const { widgetStorage } = phone.services;
+  expect(widgetStorage.snapshotJson).toContain('Sam');
+
+  await eraseAllData(phone, DEVICE_ONLY);
+
+  expect(widgetStorage.snapshotJson).not.toContain('Sam');
+});
+
+test('erasing deletes the cached copy of an exported backup', async () => {
+  const phone = await startRuntime();
+  await phone.services.files.shareTextFile({ name: 'backup.json', text: 'Sam' });
+
+  await eraseAllData(phone, DEVICE_ONLY);
+
+  expect(phone.services.files.sharedFile).toBeNull();
+});
+
 test('erasing this device only turns sync off and leaves the other device syncing', async () => {
   const { phone, tablet } = await startSyncedDevices();
 
