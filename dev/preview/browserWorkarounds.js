@@ -57,3 +57,18 @@ export function simulateSafeArea({ top, bottom }) {
   style.textContent = `body > div[style*='safe-area-inset'] { padding: ${top}px 0 ${bottom}px !important; }`;
   document.head.append(style);
 }
+
+/** A swipe cancels the press on a phone, but a mouse drag ends in a click. */
+export function suppressClickAfterDrag() {
+  const minDragDistance = 12;
+  let startX = 0;
+  document.addEventListener('pointerdown', (event) => (startX = event.clientX), true);
+  document.addEventListener(
+    'click',
+    (event) => {
+      const isDrag = event.detail > 0 && Math.abs(event.clientX - startX) > minDragDistance;
+      if (event.pointerType !== 'touch' && isDrag) event.stopPropagation();
+    },
+    true,
+  );
+}

@@ -8,6 +8,7 @@ import {
   simulateLayoutDirection,
   simulateNativeComponents,
   simulateSafeArea,
+  suppressClickAfterDrag,
 } from './browserWorkarounds';
 import { createPanelConfig, createPreviewServices } from './createPreviewServices';
 
@@ -18,6 +19,7 @@ export function createPreviewApp() {
   window.previewServices = services;
 
   simulateNativeComponents();
+  suppressClickAfterDrag();
   if ((config.fontScale ?? 1) !== 1) simulateFontScale(config.fontScale);
   if (config.safeArea) simulateSafeArea(config.safeArea);
 
