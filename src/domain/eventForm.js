@@ -67,15 +67,20 @@ function fillOriginYear(form, previousDate, today) {
   return shouldFill ? { ...form, originYearText: `${year}` } : form;
 }
 
+/** An unchanged year is not the user's choice: an imported birthday without one has a placeholder. */
 export function setFormDate(form, date, today) {
-  return date === form.date ? form : fillOriginYear({ ...form, date }, form.date, today);
+  const changedForm = { ...form, date };
+  const isSameYear = form.date !== null && splitDate(form.date).year === splitDate(date).year;
+  return isSameYear ? changedForm : fillOriginYear(changedForm, form.date, today);
 }
 
 export function setFormCategory(form, category, today) {
   if (category === form.category) return form;
   const defaultRepeat = isBirthdayOrAnniversary(category) ? 'yearly' : 'once';
   const repeat = form.hasChosenRepeat ? form.repeat : defaultRepeat;
-  return fillOriginYear({ ...form, category, repeat }, form.date, today);
+  const changedForm = { ...form, category, repeat };
+  if (isBirthdayOrAnniversary(form.category)) return changedForm;
+  return fillOriginYear(changedForm, form.date, today);
 }
 
 export function setFormRepeat(form, repeat) {

@@ -76,6 +76,18 @@ describe('choosing a category', () => {
     expect(setFormCategory(form, category, TODAY).repeat).toBe(expectedRepeat);
   });
 
+  test.each([
+    ['work', '2020'],
+    ['birthday', ''],
+  ])(
+    'Anniversary after %s, for a date in 2020, gives the origin year "%s"',
+    (category, expectedText) => {
+      const form = createForm({ category, date: '2020-04-15' });
+
+      expect(setFormCategory(form, 'anniversary', TODAY).originYearText).toBe(expectedText);
+    },
+  );
+
   test('keeps a repeat that the user chose', () => {
     const form = setFormRepeat(createForm(), 'monthly');
 
@@ -90,6 +102,12 @@ describe('choosing a date', () => {
 
   test('in this year leaves the origin year empty', () => {
     expect(setFormDate(createForm(), '2027-04-15', TODAY).originYearText).toBe('');
+  });
+
+  test('within the same earlier year invents no origin year', () => {
+    const form = createForm({ date: '2024-02-29' });
+
+    expect(setFormDate(form, '2024-02-28', TODAY).originYearText).toBe('');
   });
 
   test('keeps an origin year that the user typed', () => {
