@@ -1,4 +1,5 @@
-import { formatAge, formatOccurrenceDate } from '../i18n/eventText';
+import { formatOccurrenceDate } from '../i18n/eventText';
+import { useAgeText } from './useAgeText';
 import { useCountdownText } from './useCountdownText';
 import { useTranslator } from './useStores';
 
@@ -8,7 +9,7 @@ export function useOccurrenceTexts(occurrence, dateFormat) {
   const countdownText = useCountdownText(occurrence);
   const dateText = formatOccurrenceDate(translator, occurrence, dateFormat);
   const { title, category } = occurrence.event;
-  const kindText = formatAge(translator, occurrence) ?? translator.getText(`category.${category}`);
+  const kindText = useAgeText(occurrence) ?? translator.getText(`category.${category}`);
 
   return {
     countdownText,

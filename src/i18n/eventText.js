@@ -10,10 +10,12 @@ export function formatCountdown({ getText }, occurrence, now) {
 }
 
 /** Returns text such as "Turns 27" or "10th anniversary", or null if no age is shown. */
-export function formatAge({ getText, formatOrdinal }, occurrence) {
+export function formatAge({ getText, formatOrdinal }, occurrence, today) {
   const age = getAge(occurrence);
   if (age === null) return null;
-  return getText(`age.${occurrence.event.category}`, {
+  const { category } = occurrence.event;
+  const isPastBirthday = category === 'birthday' && occurrence.date < today;
+  return getText(isPastBirthday ? 'age.pastBirthday' : `age.${category}`, {
     count: age.yearCount,
     ordinal: formatOrdinal(age.yearCount),
   });

@@ -81,7 +81,7 @@ describe('the month list', () => {
 
     await pressControl('Previous month');
 
-    expect(screen.getByText('Turns 66')).toBeOnTheScreen();
+    expect(screen.getByText('Turned 66')).toBeOnTheScreen();
   });
 
   test('says when the month has no event', async () => {

@@ -42,7 +42,7 @@ export function EventDetail({ record, onDelete }) {
         <View style={styles.sections}>
           <View style={styles.summary}>
             <DateSummary occurrence={occurrence} />
-            <ExportActions record={record} occurrence={occurrence} />
+            <ExportActions occurrence={occurrence} />
           </View>
           <ReminderList record={record} />
           {event.note !== null && (

@@ -12,9 +12,9 @@ import { ValidationError } from './ValidationError';
 
 const AGE_FIELDS = ['date', 'originYear', 'intervalN'];
 
-function formatNextAge(translator, form, now) {
+function formatNextAge(translator, form, { now, today }) {
   if (findInvalidFormFields(form).some((field) => AGE_FIELDS.includes(field))) return null;
-  return formatAge(translator, getCurrentOccurrence(toEventInput(form), now));
+  return formatAge(translator, getCurrentOccurrence(toEventInput(form), now), today);
 }
 
 export function OriginYearRow({ form, onChange, invalidFields }) {
@@ -38,7 +38,7 @@ export function OriginYearRow({ form, onChange, invalidFields }) {
       <ListRow
         icon="balloon-outline"
         label={label}
-        caption={formatNextAge(translator, form, now)}
+        caption={formatNextAge(translator, form, { now, today })}
         accessory={isLargeText ? undefined : field}
       />
       {isLargeText && <View style={styles.stackedField}>{field}</View>}

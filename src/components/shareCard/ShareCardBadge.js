@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getAge } from '../../domain/age';
-import { useTranslator } from '../../hooks/useStores';
+import { useAgeText } from '../../hooks/useAgeText';
 import { useTheme } from '../../hooks/useTheme';
-import { formatAge } from '../../i18n/eventText';
 import { RADII } from '../../theme/layout';
 import { Icon } from '../common/Icon';
 import { ShareCardText } from './ShareCardText';
@@ -11,7 +10,7 @@ import { ShareCardText } from './ShareCardText';
 /** The age badge at the scale of `unit`. It renders nothing if `occurrence` has no age. */
 export function ShareCardBadge({ occurrence, unit }) {
   const { colors } = useTheme();
-  const translator = useTranslator();
+  const ageText = useAgeText(occurrence);
   const age = getAge(occurrence);
   if (age === null) return null;
 
@@ -31,7 +30,7 @@ export function ShareCardBadge({ occurrence, unit }) {
     >
       {age.isMilestone && <Icon name="sparkles" size={13 * unit} color={color} />}
       <ShareCardText variant="smallStrong" unit={unit} color={color}>
-        {formatAge(translator, occurrence)}
+        {ageText}
       </ShareCardText>
     </View>
   );

@@ -1,10 +1,11 @@
-import { router, useScrollToTop } from 'expo-router';
-import { useMemo, useRef } from 'react';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { splitDate } from '../../domain/calendarDate';
 import { createUpcomingRows } from '../../domain/upcoming';
 import { useAgendaStore, useDeviceStore, useTranslator } from '../../hooks/useStores';
+import { useTabListRef } from '../../hooks/useTabListRef';
 import { Button } from '../common/Button';
 import { MessageState } from '../common/MessageState';
 import { SectionLabel } from '../common/Section';
@@ -18,8 +19,7 @@ export function UpcomingList() {
   const occurrences = useAgendaStore((state) => state.upcoming);
   const today = useDeviceStore((state) => state.today);
   const rows = useMemo(() => createUpcomingRows(occurrences, today), [occurrences, today]);
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
+  const listRef = useTabListRef();
 
   return (
     <VirtualList

@@ -4,6 +4,7 @@ import contacts from './contacts.json';
 import core from './core.json';
 import events from './events.json';
 import fileImport from './fileImport.json';
+import giftIdeas from './giftIdeas.json';
 import lists from './lists.json';
 import settings from './settings.json';
 import share from './share.json';
@@ -17,6 +18,7 @@ export default {
   ...core,
   ...events,
   ...fileImport,
+  ...giftIdeas,
   ...lists,
   ...settings,
   ...share,
