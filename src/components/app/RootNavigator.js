@@ -6,6 +6,7 @@ import { useServices } from '../../hooks/useRuntime';
 import { useTheme } from '../../hooks/useTheme';
 import { TRANSITION_MS } from '../../theme/layout';
 import { openEvent } from '../events/openEvent';
+import { LinkHistoryLayout } from './LinkHistoryLayout';
 
 const ROUTES_FROM_BOTTOM = ['event/new', 'event/[id]/edit', 'event/[id]/share'];
 
@@ -23,6 +24,7 @@ export function RootNavigator() {
   return (
     <LocaleProvider direction={isRightToLeft ? 'rtl' : 'ltr'}>
       <Stack
+        layout={(props) => <LinkHistoryLayout {...props} />}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'default',
