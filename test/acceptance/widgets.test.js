@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
 import { openEvent } from '../../src/components/events/openEvent';
 import { readCurrentWidgets } from '../support/readWidgets';
-import { advanceTime, enterText, pressControl, renderApp, setSwitch } from '../support/renderApp';
+import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 import { startRuntime } from '../support/startRuntime';
 
 const events = [
@@ -48,7 +48,8 @@ test('check 10: the link of a pinned widget launches the app on that event', asy
 
 test('check 10: the link of a pinned widget opens that event in the running app', async () => {
   const { services } = await renderApp({ events, url: '/event/trip' });
-  await setSwitch('Pin to widgets', true);
+  fireEvent(screen.getByLabelText('Pin to widgets'), 'valueChange', true);
+  await advanceTime();
   await pressControl('Back');
 
   await openLink(readCurrentWidgets(services).featured.url);

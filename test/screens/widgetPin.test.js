@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { generateDataSet } from '../../dev/data/generateDataSet';
 import { readCurrentWidgets } from '../support/readWidgets';
-import { advanceTime, enterText, pressControl, renderApp, setSwitch } from '../support/renderApp';
+import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 
 const events = [
   { id: 'sam', title: 'Sam', date: '2027-01-10' },
@@ -15,7 +15,8 @@ describe('the pin in Event Detail', () => {
   test('returns the widgets to the nearest event when it is turned off', async () => {
     const { services } = await renderApp({ events, settings, url: '/event/trip' });
 
-    await setSwitch('Pin to widgets', false);
+    fireEvent(screen.getByLabelText('Pin to widgets'), 'valueChange', false);
+    await advanceTime();
 
     expect(readCurrentWidgets(services).featured.title).toBe('Sam');
   });
@@ -26,13 +27,14 @@ describe('the pin in Event Detail', () => {
     expect(screen.getByText('Takes the place of “Trip”.')).toBeOnTheScreen();
   });
 
-  test('stays off and shows a toast if it cannot be stored', async () => {
+  test('changes nothing and shows a toast if it cannot be stored', async () => {
     const { services } = await renderApp({ events, url: '/event/trip' });
     services.storage.isFailing = true;
 
-    await setSwitch('Pin to widgets', true);
+    fireEvent(screen.getByLabelText('Pin to widgets'), 'valueChange', true);
+    await advanceTime();
 
-    expect(screen.getByRole('switch', { name: 'Pin to widgets' })).not.toBeChecked();
+    expect(readCurrentWidgets(services).featured.title).toBe('Sam');
     expect(services.toast.messages).toEqual(['That didn’t work. Please try again.']);
   });
 
@@ -42,7 +44,7 @@ describe('the pin in Event Detail', () => {
   ])('is absent %s', async (_, config) => {
     await renderApp({ ...config, url: '/event/trip' });
 
-    expect(screen.queryByRole('switch', { name: 'Pin to widgets' })).toBeNull();
+    expect(screen.queryByLabelText('Pin to widgets')).toBeNull();
   });
 });
 
