@@ -1,13 +1,24 @@
-/** Tops up the alerts and rewrites the widget snapshot. Resolves to whether both succeeded. */
-export async function runBackgroundRefresh({ loadData, notifications, services, stores, widgets }) {
-  stores.device.getState().refreshDeviceState();
-  const loading = loadData();
-  const results = await Promise.allSettled([
-    loading.then(notifications.rescheduleNotifications),
-    loading.then(widgets.updateWidgets),
-  ]);
+/** Tops up the alerts, rewrites the widget snapshot and syncs. Resolves to whether it succeeded. */
+export async function runBackgroundRefresh(runtime) {
+  const { loadData, notifications, services, stores, sync, widgets } = runtime;
 
-  const failures = results.filter((result) => result.status === 'rejected');
-  failures.forEach((failure) => services.logger.logError(failure.reason));
-  return failures.length === 0;
+  async function updateAlertsAndWidgets() {
+    await notifications.rescheduleNotifications();
+    await widgets.updateWidgets();
+  }
+
+  try {
+    stores.device.getState().refreshDeviceState();
+    await loadData();
+    // The system can end the task before a slow sync does.
+    await updateAlertsAndWidgets();
+
+    const { records } = stores.events.getState();
+    await sync.syncNow();
+    if (stores.events.getState().records !== records) await updateAlertsAndWidgets();
+    return true;
+  } catch (error) {
+    services.logger.logError(error);
+    return false;
+  }
 }

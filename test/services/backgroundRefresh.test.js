@@ -1,6 +1,7 @@
 import { runBackgroundRefresh } from '../../src/services/backgroundRefresh';
 import { createRuntime } from '../../src/services/runtime';
 import { createFakeServices } from '../fakes/services';
+import { startSyncedDevices } from '../support/syncDevices';
 import { parseLocalTime } from '../support/time';
 
 const DAILY_EVENT = {
@@ -29,6 +30,15 @@ test('a later refresh extends the schedule', async () => {
   expect(runtime.services.notifier.scheduledItems.at(-1).fireAt).toBe(
     parseLocalTime('2027-04-29 09:00'),
   );
+});
+
+test('a refresh schedules the alerts of an event from another device', async () => {
+  const { account } = await startSyncedDevices([DAILY_EVENT]);
+  const services = createFakeServices({ iCloudAccount: account, settings: { syncEnabled: true } });
+
+  await runBackgroundRefresh(createRuntime(services));
+
+  expect(services.notifier.scheduledItems).toHaveLength(60);
 });
 
 test('a failed load keeps the pending alerts', async () => {
