@@ -1,3 +1,4 @@
+import { createFakeICloudAccount } from '../../test/fakes/iCloudAccount';
 import { createFakeServices } from '../../test/fakes/services';
 import { createStorageEntries } from '../../test/fakes/storage';
 import { generateDataSet } from '../data/generateDataSet';
@@ -9,6 +10,7 @@ import { createBrowserStorage } from './browserStorage';
 import { browserToast } from './browserToast';
 import { readPanelOptions } from './panelOptions';
 
+const ICLOUD_ZONE_KEY = 'previewICloudZone';
 const DATA_SETS = {
   sample: () => createSampleData(Date.now()),
   empty: () => ({}),
@@ -30,6 +32,17 @@ function getBrowserLocaleInfo() {
   };
 }
 
+function createPersistentICloudAccount() {
+  const exportedZone = JSON.parse(localStorage.getItem(ICLOUD_ZONE_KEY));
+  const account = createFakeICloudAccount({ exportedZone });
+  window.addEventListener('pagehide', () => {
+    // If the zone exceeds the quota, no zone is safer than an outdated one.
+    localStorage.removeItem(ICLOUD_ZONE_KEY);
+    localStorage.setItem(ICLOUD_ZONE_KEY, JSON.stringify(account.exportZone()));
+  });
+  return account;
+}
+
 /** Returns the equivalent of `window.previewConfig` for the panel's options. */
 export function createPanelConfig() {
   const { data, fontScale, iCloud, ...permissions } = readPanelOptions();
@@ -37,6 +50,7 @@ export function createPanelConfig() {
     contacts: SAMPLE_CONTACTS,
     fontScale: Number(fontScale),
     iCloud,
+    iCloudAccount: createPersistentICloudAccount(),
     permissions,
     safeArea: window.frameElement ? { top: 44, bottom: 28 } : undefined,
     storage: createBrowserStorage(() => createStorageEntries(DATA_SETS[data]())),

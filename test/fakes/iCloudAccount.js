@@ -3,11 +3,16 @@ import { SyncError } from '../../src/domain/SyncError';
 /**
  * The server side of one iCloud account, which fake sync stores share. `zone.entries` maps an event
  * id to `{ payload, sequence }`, in order of change; a deleted record's payload is null.
+ * `exportedZone`, a result of `exportZone`, continues an earlier account with its tokens expired.
  */
-export function createFakeICloudAccount({ pageSize = 200, batchLimit = 400 } = {}) {
+export function createFakeICloudAccount({
+  pageSize = 200,
+  batchLimit = 400,
+  exportedZone = null,
+} = {}) {
   const sequencesByToken = new Map();
-  let zone = null;
-  let lastSequence = 0;
+  let zone = exportedZone && { ...exportedZone, entries: new Map(exportedZone.entries) };
+  let lastSequence = exportedZone?.lastSequence ?? 0;
 
   function getZone() {
     if (zone === null) throw new SyncError('zoneLost', 'The zone does not exist');
@@ -81,6 +86,7 @@ export function createFakeICloudAccount({ pageSize = 200, batchLimit = 400 } = {
     pushChanges,
     expireTokens,
     writeRecord,
+    exportZone: () => zone && { ...zone, entries: [...zone.entries], lastSequence },
     listRecords: () => (zone === null ? [] : toRecords([...zone.entries.values()])),
   };
 }
