@@ -105,5 +105,6 @@ export const notifier = {
   requestPermission,
   scheduleNotifications,
   cancelAllNotifications: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  dismissDeliveredNotifications: () => Notifications.dismissAllNotificationsAsync(),
   addResponseListener,
 };

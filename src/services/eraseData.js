@@ -20,6 +20,7 @@ export async function eraseAllData(runtime, { includesICloud }) {
     files.deleteSharedFile();
 
     await Promise.all([notifications.rescheduleNotifications(), widgets.updateWidgets()]);
+    await services.notifier.dismissDeliveredNotifications();
   } finally {
     releaseLock();
   }

@@ -13,6 +13,7 @@ export function createFakeNotifier({ permissions, launchEventId }) {
     promptAnswer: 'granted',
     promptCount: 0,
     scheduleCount: 0,
+    dismissCount: 0,
     scheduledItems: [],
     channelName: null,
     emitResponse: responses.emitEvent,
@@ -32,6 +33,9 @@ export function createFakeNotifier({ permissions, launchEventId }) {
     },
     async cancelAllNotifications() {
       notifier.scheduledItems = [];
+    },
+    async dismissDeliveredNotifications() {
+      notifier.dismissCount += 1;
     },
     addResponseListener(listener) {
       pendingEventIds.splice(0).forEach((eventId) => listener(eventId));

@@ -47,6 +47,14 @@ test('erasing has cancelled every alert by the time it resolves', async () => {
   expect(phone.services.notifier.scheduledItems).toEqual([]);
 });
 
+test('erasing dismisses the notifications that were already delivered', async () => {
+  const phone = await startRuntime();
+
+  await eraseAllData(phone, DEVICE_ONLY);
+
+  expect(phone.services.notifier.dismissCount).toBe(1);
+});
+
 test('erasing has emptied the widget snapshot by the time it resolves', async () => {
   const phone = await startRuntime({ events: [SAM] });
   const { widgetStorage } = phone.services;

@@ -33,7 +33,7 @@ export function enterText(label, text) {
 }
 
 export async function setSwitch(name, isOn) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
   await advanceTime();
 }
 

@@ -16,6 +16,7 @@ export function Dialog({
   body,
   confirmLabel,
   cancelLabel,
+  isBusy = false,
   onConfirm,
   onCancel,
   children,
@@ -42,10 +43,17 @@ export function Dialog({
           <Button
             variant="secondary"
             label={cancelLabel ?? getText('common.cancel')}
+            disabled={isBusy}
             onPress={onCancel}
             style={styles.action}
           />
-          <Button variant="danger" label={confirmLabel} onPress={onConfirm} style={styles.action} />
+          <Button
+            variant="danger"
+            label={confirmLabel}
+            isBusy={isBusy}
+            onPress={onConfirm}
+            style={styles.action}
+          />
         </View>
       </View>
     </Overlay>

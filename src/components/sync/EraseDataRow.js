@@ -1,8 +1,7 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useEraseDialog } from '../../hooks/useEraseDialog';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { Dialog } from '../common/Dialog';
 import { FieldError } from '../common/FieldError';
 import { ListRow } from '../common/ListRow';
@@ -12,7 +11,6 @@ const SCOPES = ['device', 'iCloud'];
 
 /** Both confirmations share one `Dialog`: iOS cannot present a modal while another one closes. */
 export function EraseDataRow() {
-  const { colors } = useTheme();
   const { getText } = useTranslator();
   const dialog = useEraseDialog();
   const { isFinalStep, scope, isErasing, errorMessage } = dialog;
@@ -41,6 +39,7 @@ export function EraseDataRow() {
         {...texts}
         isVisible={dialog.isVisible}
         icon={isFinalStep ? 'warning-outline' : 'trash-outline'}
+        isBusy={isErasing}
         onConfirm={dialog.confirmStep}
         onCancel={dialog.cancelDialog}
       >
@@ -57,7 +56,6 @@ export function EraseDataRow() {
             ))}
           </View>
         )}
-        {isErasing && <ActivityIndicator color={colors.danger} />}
         {errorMessage !== null && (
           <View style={styles.fullWidth}>
             <FieldError message={errorMessage} />
