@@ -17,6 +17,7 @@ export async function launchPreviewBrowser() {
   });
   const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true, dev: true }));
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
+  const origin = `http://127.0.0.1:${server.address().port}`;
 
   /** Opens `url` at a phone's size with `config` as `window.previewConfig`, at `PREVIEW_NOW`. */
   async function openPage({ url = '/', config = {}, ...contextOptions } = {}) {
@@ -29,7 +30,7 @@ export async function launchPreviewBrowser() {
     });
     await page.clock.setSystemTime(PREVIEW_NOW);
     await page.addInitScript(`window.previewConfig = ${JSON.stringify(config)};`);
-    await page.goto(`http://127.0.0.1:${server.address().port}${url}`);
+    await page.goto(origin + url);
     return page;
   }
 
@@ -38,5 +39,5 @@ export async function launchPreviewBrowser() {
     server.close();
   }
 
-  return { browser, openPage, closeBrowser };
+  return { browser, origin, openPage, closeBrowser };
 }
