@@ -2,7 +2,7 @@ import { LocaleProvider, Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useServices } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useTheme } from '../../hooks/useTheme';
 import { TRANSITION_MS } from '../../theme/layout';
 import { openEvent } from '../events/openEvent';
@@ -10,8 +10,10 @@ import { LinkHistoryLayout } from './LinkHistoryLayout';
 
 const ROUTES_FROM_BOTTOM = ['event/new', 'event/[id]/edit', 'event/[id]/share'];
 
+/** Mounts once the data is loaded. The services start here, after the first screen has rendered. */
 export function RootNavigator() {
-  const { notifier, system } = useServices();
+  const { services, startServices } = useRuntime();
+  const { notifier, system } = services;
   const { colors, isRightToLeft } = useTheme();
   const isMotionReduced = useReducedMotion();
 
@@ -19,6 +21,7 @@ export function RootNavigator() {
     system.hideSplashScreen();
   }, [system]);
 
+  useEffect(() => startServices(), [startServices]);
   useEffect(() => notifier.addResponseListener(openEvent), [notifier]);
 
   return (
