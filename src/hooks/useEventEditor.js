@@ -8,17 +8,23 @@ import { useErrorToast } from './useErrorToast';
 import { useHaptics } from './useHaptics';
 import { useRuntime } from './useRuntime';
 
-/** The editor's state. `saveInput(input)` stores a valid input; the screen then closes. */
+const NO_FIELDS = [];
+
+/**
+ * The editor's state. `saveInput(input)` stores a valid input; the screen then closes. `texts`
+ * overrides the title and note of `form`, so that typing does not render the other fields again.
+ */
 export function useEventEditor(initialForm, saveInput) {
   const { notifications } = useRuntime();
   const { playImpact } = useHaptics();
   const showErrorToast = useErrorToast();
   const [form, setForm] = useState(initialForm);
+  const [texts, setTexts] = useState({ title: initialForm.title, note: initialForm.note });
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
 
-  const input = toEventInput(form);
-  const invalidFields = findInvalidFormFields(form);
+  const input = toEventInput({ ...form, ...texts });
+  const invalidFields = findInvalidFormFields({ ...form, ...texts });
   const hasChanges = JSON.stringify(input) !== JSON.stringify(toEventInput(initialForm));
   const discardDialogProps = useDiscardGuard(hasChanges && !isSaved);
 
@@ -42,9 +48,11 @@ export function useEventEditor(initialForm, saveInput) {
   }
 
   return {
+    texts,
+    setTexts,
     form,
     setForm,
-    invalidFields: wasSubmitted ? invalidFields : [],
+    invalidFields: wasSubmitted ? invalidFields : NO_FIELDS,
     submitForm,
     saveError,
     discardDialogProps,

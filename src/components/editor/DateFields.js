@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { isBirthdayOrAnniversary } from '../../domain/categories';
@@ -12,7 +12,7 @@ import { TimeSheet } from '../pickers/TimeSheet';
 import { OriginYearRow } from './OriginYearRow';
 import { ValidationError } from './ValidationError';
 
-export function DateFields({ form, onChange, invalidFields }) {
+export const DateFields = memo(function DateFields({ form, onChange, invalidFields }) {
   const { getText, formatDate, formatTime } = useTranslator();
   const today = useDeviceStore((state) => state.today);
   const defaultTime = useSettingsStore((state) => state.defaultReminderTime);
@@ -75,7 +75,7 @@ export function DateFields({ form, onChange, invalidFields }) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   invalidRow: { paddingBottom: 10 },

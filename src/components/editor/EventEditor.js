@@ -14,59 +14,86 @@ import { Footer } from '../common/Footer';
 import { Screen } from '../common/Screen';
 import { Section } from '../common/Section';
 import { StackHeader } from '../common/StackHeader';
-import { CategoryField, NoteField, TitleField } from './BasicFields';
+import { CategoryField } from './CategoryField';
 import { DateFields } from './DateFields';
+import { FormTextField } from './FormTextField';
 import { ReminderFields } from './ReminderFields';
 import { RepeatFields } from './RepeatFields';
 
-/** `fieldNames` are the fields whose errors the section shows. */
-const SECTIONS = [
-  { name: 'title', Fields: TitleField, fieldNames: ['title'] },
-  { name: 'category', Fields: CategoryField, fieldNames: [] },
-  { name: 'when', Fields: DateFields, fieldNames: ['date', 'originYear'] },
-  { name: 'repeat', Fields: RepeatFields, fieldNames: ['intervalN'] },
-  { name: 'reminders', Fields: ReminderFields, fieldNames: ['reminderDays'] },
-  { name: 'note', Fields: NoteField, fieldNames: ['note'] },
-];
+/** The section that shows each field's error, in screen order. */
+const FIELD_SECTIONS = {
+  title: 'title',
+  date: 'when',
+  originYear: 'when',
+  intervalN: 'repeat',
+  reminderDays: 'reminders',
+  note: 'note',
+};
+
+/** Keeps the error and the controls under a focused field above the footer. */
+const CARET_CLEARANCE = 104;
 
 export function EventEditor({ title, initialForm, onSave }) {
   const translator = useTranslator();
   const { getText } = translator;
   const insets = useSafeAreaInsets();
-  const { form, setForm, invalidFields, submitForm, saveError, discardDialogProps } =
-    useEventEditor(initialForm, onSave);
+  const {
+    texts,
+    setTexts,
+    form,
+    setForm,
+    invalidFields,
+    submitForm,
+    saveError,
+    discardDialogProps,
+  } = useEventEditor(initialForm, onSave);
   const scrollViewRef = useRef(null);
-  const sectionOffsetsRef = useRef({});
+  const [sectionOffsets, setSectionOffsets] = useState({});
   const [footerHeight, setFooterHeight] = useState(0);
 
   function handleSave() {
     const rejectedFields = submitForm();
-    const section = SECTIONS.find(({ fieldNames }) =>
-      fieldNames.some((name) => rejectedFields.includes(name)),
-    );
-    if (section) scrollViewRef.current.scrollTo({ y: sectionOffsetsRef.current[section.name] });
+    const firstField = Object.keys(FIELD_SECTIONS).find((field) => rejectedFields.includes(field));
+    if (firstField === undefined) return;
+    scrollViewRef.current.scrollTo({ y: sectionOffsets[FIELD_SECTIONS[firstField]] });
   }
+
+  function renderSection(name, fields) {
+    const storeOffset = ({ nativeEvent }) =>
+      setSectionOffsets((offsets) => ({ ...offsets, [name]: nativeEvent.layout.y }));
+    return (
+      <Section title={getText(`editor.${name}`)} onLayout={storeOffset}>
+        {fields}
+      </Section>
+    );
+  }
+
+  const textProps = { texts, onChange: setTexts, invalidFields };
+  const formProps = { form, onChange: setForm, invalidFields };
 
   return (
     <Screen>
       <StackHeader title={title} closeLabel={getText('common.cancel')} />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={footerHeight + GUTTER}
+        bottomOffset={footerHeight + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
       >
         <View style={styles.sections}>
-          {SECTIONS.map(({ name, Fields }) => (
-            <Section
-              key={name}
-              title={getText(`editor.${name}`)}
-              onLayout={({ nativeEvent }) => {
-                sectionOffsetsRef.current[name] = nativeEvent.layout.y;
-              }}
-            >
-              <Fields form={form} onChange={setForm} invalidFields={invalidFields} />
-            </Section>
-          ))}
+          {renderSection(
+            'title',
+            <FormTextField
+              field="title"
+              autoFocus={texts.title === ''}
+              returnKeyType="done"
+              {...textProps}
+            />,
+          )}
+          {renderSection('category', <CategoryField {...formProps} />)}
+          {renderSection('when', <DateFields {...formProps} />)}
+          {renderSection('repeat', <RepeatFields {...formProps} />)}
+          {renderSection('reminders', <ReminderFields {...formProps} />)}
+          {renderSection('note', <FormTextField field="note" multiline {...textProps} />)}
         </View>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>

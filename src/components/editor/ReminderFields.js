@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -18,7 +18,7 @@ import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
 import { NumberCard } from './NumberCard';
 
-export function ReminderFields({ form, onChange, invalidFields }) {
+export const ReminderFields = memo(function ReminderFields({ form, onChange, invalidFields }) {
   const { colors } = useTheme();
   const translator = useTranslator();
   const { getText, formatTime } = translator;
@@ -76,7 +76,7 @@ export function ReminderFields({ form, onChange, invalidFields }) {
       )}
     </>
   );
-}
+});
 
 function ReminderDaysCard({ form, onChange, invalidFields, onCommit }) {
   const { getText } = useTranslator();

@@ -1,10 +1,12 @@
+import { memo } from 'react';
+
 import { setFormRepeat } from '../../domain/eventForm';
 import { INTERVAL_UNITS, REPEATS } from '../../domain/schemas';
 import { useTranslator } from '../../hooks/useStores';
 import { Chip, ChipGroup } from '../common/Chip';
 import { NumberCard } from './NumberCard';
 
-export function RepeatFields({ form, onChange, invalidFields }) {
+export const RepeatFields = memo(function RepeatFields({ form, onChange, invalidFields }) {
   const { getText } = useTranslator();
   return (
     <>
@@ -40,4 +42,4 @@ export function RepeatFields({ form, onChange, invalidFields }) {
       )}
     </>
   );
-}
+});
