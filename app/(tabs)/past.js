@@ -9,7 +9,7 @@ import { useUndoableDeletion } from '../../src/hooks/useUndoableDeletion';
 export default function PastScreen() {
   const { getText } = useTranslator();
   const occurrences = useAgendaStore((state) => state.past);
-  const { deletedEvents, deleteWithUndo, undoDeletions } = useUndoableDeletion();
+  const { deletedEvents, deleteEventWithUndo, undoDeletions } = useUndoableDeletion();
 
   return (
     <Screen>
@@ -21,7 +21,7 @@ export default function PastScreen() {
           body={getText('past.emptyBody')}
         />
       ) : (
-        <PastList occurrences={occurrences} onDelete={deleteWithUndo} />
+        <PastList occurrences={occurrences} onDelete={deleteEventWithUndo} />
       )}
       {deletedEvents.length > 0 && (
         <UndoSnackbar deletedEvents={deletedEvents} onUndo={undoDeletions} />

@@ -1,5 +1,13 @@
 /** Makes react-native-web behave as React Native does on a phone. */
-import { Dimensions, I18nManager, StyleSheet, Switch, Text, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  Dimensions,
+  I18nManager,
+  StyleSheet,
+  Switch,
+  Text,
+  TextInput,
+} from 'react-native';
 
 const MIRRORED_ALIGNMENTS = { left: 'right', right: 'left' };
 
@@ -15,6 +23,8 @@ export function simulateLayoutDirection(direction) {
 }
 
 export function simulateNativeComponents() {
+  AccessibilityInfo.announceForAccessibilityWithOptions =
+    AccessibilityInfo.announceForAccessibility;
   mapProps(Text, ({ style }) => {
     const textAlign = MIRRORED_ALIGNMENTS[StyleSheet.flatten(style).textAlign];
     return I18nManager.isRTL && textAlign ? { style: [style, { textAlign }] } : {};
@@ -31,21 +41,10 @@ export function simulateNativeComponents() {
 }
 
 export function simulateFontScale(fontScale) {
-  function scaleFont({ style, allowFontScaling = true, maxFontSizeMultiplier = fontScale }) {
-    if (!allowFontScaling) return {};
-    const { fontSize, lineHeight } = StyleSheet.flatten(style);
+  mapProps(TextInput, ({ style, maxFontSizeMultiplier }) => {
     const scale = Math.min(fontScale, maxFontSizeMultiplier);
-    return {
-      style: [
-        style,
-        fontSize && { fontSize: fontSize * scale },
-        lineHeight && { lineHeight: lineHeight * scale },
-      ],
-    };
-  }
-
-  mapProps(Text, scaleFont);
-  mapProps(TextInput, scaleFont);
+    return { style: [style, { fontSize: StyleSheet.flatten(style).fontSize * scale }] };
+  });
   const getDimensions = Dimensions.get;
   Dimensions.get = (name) => Object.assign(getDimensions(name), { fontScale });
   Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));

@@ -4,6 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 /** Has a running screen reader speak `message` when it appears or changes. */
 export function useAnnouncement(message) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message]);
 }

@@ -13,6 +13,7 @@ export function useCsvFile() {
   const { runAction, isPending, error } = useAsyncAction(async () => {
     const pickedFile = await pickTextFile(services);
     if (pickedFile === null) return;
+    setFile(null);
     const csv = parseCsv(pickedFile.text);
     setFile({ id: services.idGenerator.createId(), name: pickedFile.name, csv });
   });

@@ -1,16 +1,15 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
 import { useAsyncAction } from './useAsyncAction';
 import { useErrorToast } from './useErrorToast';
 import { useHaptics } from './useHaptics';
-import { useReloadLock } from './useReloadLock';
+import { usePendingGuard } from './usePendingGuard';
 import { useRuntime } from './useRuntime';
 import { useEventStore, useTranslator } from './useStores';
 
 /** Stores candidates as events. `importedCount` is null until an import has succeeded. */
 export function useEventImport() {
-  const { notifications, services } = useRuntime();
+  const { notifications } = useRuntime();
   const addEvents = useEventStore((state) => state.addEvents);
   const { getText } = useTranslator();
   const { playImpact } = useHaptics();
@@ -29,9 +28,8 @@ export function useEventImport() {
     notifications.requestPermission().catch(showErrorToast);
   });
 
-  useReloadLock(isPending);
   // The store publishes the events at the end. A second import before that would offer them again.
-  usePreventRemove(isPending, () => services.toast.showToast(getText('importList.stillImporting')));
+  usePendingGuard(isPending, getText('importList.stillImporting'));
 
   return { importCandidates: runAction, isPending, progress, importedCount, error };
 }

@@ -20,7 +20,7 @@ export function useImportSelection(candidates) {
     };
   }, [addedIds, candidates, query]);
 
-  const setSelected = useCallback(
+  const setCandidatesSelected = useCallback(
     (changedCandidates, isSelected) => {
       playSelection();
       setDeselectedIds((previousIds) => {
@@ -42,7 +42,7 @@ export function useImportSelection(candidates) {
     query,
     setQuery,
     isSelected,
-    setSelected,
+    setCandidatesSelected,
     newCount: candidates.length - addedIds.size,
     selectedCandidates: candidates.filter(isSelected),
   };

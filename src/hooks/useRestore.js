@@ -5,12 +5,15 @@ import { restoreBackup } from '../services/backup';
 import { useAsyncAction } from './useAsyncAction';
 import { useErrorToast } from './useErrorToast';
 import { useHaptics } from './useHaptics';
+import { usePendingGuard } from './usePendingGuard';
 import { useReloadLock } from './useReloadLock';
 import { useRuntime } from './useRuntime';
+import { useTranslator } from './useStores';
 
 /** `storedCount` is the number of records that the current or finished run has stored. */
 export function useRestore(backup) {
   const runtime = useRuntime();
+  const { getText } = useTranslator();
   const { playImpact } = useHaptics();
   const showErrorToast = useErrorToast();
   const [storedCount, setStoredCount] = useState(0);
@@ -28,6 +31,8 @@ export function useRestore(backup) {
       runtime.notifications.requestPermission().catch(showErrorToast);
     }
   });
+
+  usePendingGuard(isPending, getText('restore.starting'));
 
   return { startRestore: runAction, isPending, isComplete, storedCount, error };
 }

@@ -8,7 +8,7 @@ const TOUCH_SLOP_RANGE = [-12, 12];
 const MOMENTUM_SECONDS = 0.1;
 
 /**
- * A horizontal drag that leaves vertical scrolling alone. The shared value `offset` grows towards
+ * A horizontal drag that fails on vertical movement. The shared value `offset` grows towards
  * the start edge, so callers need no right-to-left case, and `translationStyle` applies it.
  *
  * `onRelease({ distance, projectedDistance })` receives the final offset, without and with the

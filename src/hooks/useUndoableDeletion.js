@@ -23,17 +23,20 @@ export function useUndoableDeletion() {
     return () => clearTimeout(timeoutId);
   }, [deletedEvents]);
 
-  function offerUndo(event) {
+  function addUndoableEvent(event) {
     setDeletedEvents((events) => [...events.filter(({ id }) => id !== event.id), event]);
   }
 
-  async function deleteWithUndo(event) {
+  /** Resolves to whether the deletion was stored. */
+  async function deleteEventWithUndo(event) {
     try {
       await deleteEvent(event.id);
-      offerUndo(event);
+      addUndoableEvent(event);
       playImpact();
+      return true;
     } catch (error) {
       showErrorToast(error);
+      return false;
     }
   }
 
@@ -42,10 +45,10 @@ export function useUndoableDeletion() {
     try {
       await Promise.all(deletedEvents.map(({ id }) => restoreEvent(id)));
     } catch (error) {
-      deletedEvents.forEach(offerUndo);
+      deletedEvents.forEach(addUndoableEvent);
       showErrorToast(error);
     }
   }
 
-  return { deletedEvents, deleteWithUndo, undoDeletions };
+  return { deletedEvents, deleteEventWithUndo, undoDeletions };
 }

@@ -12,7 +12,6 @@ function createTheme(isDark) {
     },
   ]);
   return {
-    isDark,
     colors: isDark ? DARK_COLORS : LIGHT_COLORS,
     categories: Object.fromEntries(categories),
   };

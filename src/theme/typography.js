@@ -33,20 +33,20 @@ const TEXT_VARIANTS = {
   tabLabel: { size: 11, weight: 600, lineHeight: 14, maxFontScale: 1.15 },
 };
 
-export function getTextStyle(variant, isArabicScript) {
+export function getTextStyle(variant, isArabicScript, scale = 1) {
   const { size, weight, lineHeight, letterSpacing = 0, isUppercase } = TEXT_VARIANTS[variant];
   if (isArabicScript) {
     return {
       fontFamily: FONT_FAMILIES.arabic[weight],
-      fontSize: size,
-      lineHeight: Math.ceil(size * ARABIC_LINE_HEIGHT_RATIO),
+      fontSize: size * scale,
+      lineHeight: Math.ceil(size * scale * ARABIC_LINE_HEIGHT_RATIO),
     };
   }
   return {
     fontFamily: FONT_FAMILIES.latin[weight],
-    fontSize: size,
-    lineHeight,
-    letterSpacing,
+    fontSize: size * scale,
+    lineHeight: lineHeight * scale,
+    letterSpacing: letterSpacing * scale,
     textTransform: isUppercase ? 'uppercase' : 'none',
   };
 }

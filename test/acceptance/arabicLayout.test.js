@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressControl, renderApp, TAB_ROLE } from '../support/renderApp';
 
 /** Chooses Arabic in Settings, then renders the app as it starts after the reload. */
 async function switchToArabic() {
@@ -31,6 +31,9 @@ test('check 9: switching to Arabic shows the countdown in Arabic', async () => {
 test('check 9: the Arabic tabs are in reading order', async () => {
   await switchToArabic();
 
-  const labels = screen.getAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
+  const labels = screen
+    .getAllByRole(TAB_ROLE)
+    .filter((control) => control.props.accessibilityShowsLargeContentViewer)
+    .map((tab) => tab.props.accessibilityLabel);
   expect(labels).toEqual(['القادمة', 'الكل', 'السابقة', 'التقويم', 'الإعدادات']);
 });

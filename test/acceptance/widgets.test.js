@@ -1,10 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
 import { openEvent } from '../../src/components/events/openEvent';
 import { readCurrentWidgets } from '../support/readWidgets';
-import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  setSwitch,
+  TAB_ROLE,
+} from '../support/renderApp';
 import { startRuntime } from '../support/startRuntime';
 
 const events = [
@@ -48,8 +55,7 @@ test('check 10: the link of a pinned widget launches the app on that event', asy
 
 test('check 10: the link of a pinned widget opens that event in the running app', async () => {
   const { services } = await renderApp({ events, url: '/event/trip' });
-  fireEvent(screen.getByLabelText('Pin to widgets'), 'valueChange', true);
-  await advanceTime();
+  await setSwitch('Pin to widgets', true);
   await pressControl('Back');
 
   await openLink(readCurrentWidgets(services).featured.url);
@@ -63,7 +69,7 @@ test('Back leads to Upcoming after a link launched the app', async () => {
 
   await pressControl('Back');
 
-  expect(screen.getByRole('tab', { name: 'Upcoming' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Upcoming' })).toBeSelected();
 });
 
 describe.each(['/', '/settings', '/event/sam', '/event/trip', '/event/new'])(
@@ -83,7 +89,7 @@ describe.each(['/', '/settings', '/event/sam', '/event/trip', '/event/new'])(
     test('Back leads to Upcoming', async () => {
       await pressControl('Back');
 
-      expect(screen.getByRole('tab', { name: 'Upcoming' })).toBeSelected();
+      expect(screen.getByRole(TAB_ROLE, { name: 'Upcoming' })).toBeSelected();
     });
   },
 );
@@ -103,7 +109,7 @@ test('Back leads to the current tab from an event that no link opened', async ()
 
   await pressControl('Back');
 
-  expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Settings' })).toBeSelected();
 });
 
 test('the same link opens its event a second time', async () => {

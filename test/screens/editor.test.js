@@ -164,6 +164,31 @@ describe('fields', () => {
   });
 });
 
+describe('a notification tapped over the editor', () => {
+  async function tapNotification(services, eventId) {
+    act(() => services.notifier.emitResponse(eventId));
+    await advanceTime();
+  }
+
+  test('hides an open sheet', async () => {
+    const { services } = await renderFilledEditor({ events: [{ id: 'lana' }] });
+    await pressControl(/^Date/);
+
+    await tapNotification(services, 'lana');
+
+    expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('for a deleted event leads back to the unsaved input', async () => {
+    const { services } = await renderFilledEditor();
+    await tapNotification(services, 'deleted');
+
+    await pressControl('Back');
+
+    expect(screen.getByDisplayValue('Sam')).toBeOnTheScreen();
+  });
+});
+
 describe('leaving', () => {
   test('without changes asks nothing', async () => {
     await renderApp({ url: '/event/new' });

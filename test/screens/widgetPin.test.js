@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { generateDataSet } from '../../dev/data/generateDataSet';
 import { readCurrentWidgets } from '../support/readWidgets';
-import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, enterText, pressControl, renderApp, setSwitch } from '../support/renderApp';
 
 const events = [
   { id: 'sam', title: 'Sam', date: '2027-01-10' },
@@ -15,8 +15,7 @@ describe('the pin in Event Detail', () => {
   test('returns the widgets to the nearest event when it is turned off', async () => {
     const { services } = await renderApp({ events, settings, url: '/event/trip' });
 
-    fireEvent(screen.getByLabelText('Pin to widgets'), 'valueChange', false);
-    await advanceTime();
+    await setSwitch('Pin to widgets', false);
 
     expect(readCurrentWidgets(services).featured.title).toBe('Sam');
   });
@@ -31,8 +30,7 @@ describe('the pin in Event Detail', () => {
     const { services } = await renderApp({ events, url: '/event/trip' });
     services.storage.isFailing = true;
 
-    fireEvent(screen.getByLabelText('Pin to widgets'), 'valueChange', true);
-    await advanceTime();
+    await setSwitch('Pin to widgets', true);
 
     expect(readCurrentWidgets(services).featured.title).toBe('Sam');
     expect(services.toast.messages).toEqual(['That didn’t work. Please try again.']);

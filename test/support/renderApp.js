@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { RuntimeContext } from '../../src/hooks/useRuntime';
 import { createRuntime } from '../../src/services/runtime';
 import { createFakeServices } from '../fakes/services';
+
+export const TAB_ROLE = Platform.select({ ios: 'button', android: 'tab' });
 
 /** Advances the fake clock, and renders what follows from it. */
 export async function advanceTime(durationMs = 50) {

@@ -17,7 +17,7 @@ export default function EventDetailScreen() {
   const record = closingRecord ?? liveRecord;
   if (record === null) return <EventNotFound />;
 
-  async function deleteAndClose() {
+  async function deleteEventAndCloseScreen() {
     if (closingRecord !== null) return;
     setClosingRecord(record);
     try {
@@ -29,5 +29,5 @@ export default function EventDetailScreen() {
     }
   }
 
-  return <EventDetail key={id} record={record} onDelete={deleteAndClose} />;
+  return <EventDetail key={id} record={record} onDelete={deleteEventAndCloseScreen} />;
 }

@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { createAllRows } from '../../domain/eventSearch';
 import { useFilteredAgenda } from '../../hooks/useFilteredAgenda';
 import { useTranslator } from '../../hooks/useStores';
 import { useTabListRef } from '../../hooks/useTabListRef';
 import { GUTTER } from '../../theme/layout';
+import { KeyboardSafeView } from '../common/KeyboardSafeView';
 import { SearchField } from '../common/SearchField';
 import { SectionLabel } from '../common/Section';
 import { VirtualList } from '../common/VirtualList';
@@ -25,7 +25,7 @@ export function SearchableEventList() {
   const listRef = useTabListRef(filter);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <KeyboardSafeView>
       <View style={styles.search}>
         <SearchField
           label={getText('all.search')}
@@ -50,7 +50,7 @@ export function SearchableEventList() {
         />
       )}
       {rows.length > 0 && <AddEventButton />}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 
@@ -65,7 +65,6 @@ function SectionHeader({ sectionName }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   search: { paddingHorizontal: GUTTER },
   sectionHeader: { paddingTop: 6, paddingBottom: 8 },
 });

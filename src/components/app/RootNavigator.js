@@ -42,6 +42,7 @@ export function RootNavigator() {
             options={{
               animation: isMotionReduced ? 'none' : 'slide_from_bottom',
               animationDuration: TRANSITION_MS,
+              fullScreenGestureEnabled: false,
             }}
           />
         ))}

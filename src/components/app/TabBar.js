@@ -28,6 +28,7 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View
+      collapsable={false}
       accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[
         styles.bar,
@@ -46,7 +47,8 @@ export function TabBar({ state, navigation, insets }) {
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            // iOS has no trait for `tab`; VoiceOver reads a button within a tab bar as one.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-label={label}
             aria-selected={isSelected}
             accessibilityShowsLargeContentViewer

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRestore } from '../../hooks/useRestore';
@@ -9,6 +8,7 @@ import { Button } from '../common/Button';
 import { FieldError } from '../common/FieldError';
 import { Footer } from '../common/Footer';
 import { MessageState } from '../common/MessageState';
+import { PairRow } from '../common/PairRow';
 import { RestorePreview } from './RestorePreview';
 
 export function RestoreFlow({ backup, plan, onCancel }) {
@@ -55,19 +55,10 @@ export function RestoreFlow({ backup, plan, onCancel }) {
             })}
           />
         ) : (
-          <View style={styles.actions}>
-            <Button
-              variant="secondary"
-              label={getText('common.cancel')}
-              onPress={onCancel}
-              style={styles.action}
-            />
-            <Button
-              label={getText('restore.confirm')}
-              onPress={startRestore}
-              style={styles.action}
-            />
-          </View>
+          <PairRow>
+            <Button variant="secondary" label={getText('common.cancel')} onPress={onCancel} />
+            <Button label={getText('restore.confirm')} onPress={startRestore} />
+          </PairRow>
         )}
       </Footer>
     </>
@@ -84,8 +75,3 @@ function RestoreResult({ title, body }) {
     </MessageState>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
-});

@@ -30,7 +30,7 @@ export function DayCell({ date, events, isToday, isSelected, onPress }) {
           variant="bodyStrong"
           color={color}
           align="center"
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          maxFontScale={MAX_GRID_FONT_SCALE}
         >
           {formatNumber(splitDate(date).day)}
         </AppText>

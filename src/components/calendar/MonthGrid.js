@@ -59,7 +59,7 @@ function WeekdayRow({ firstWeekday }) {
           variant="captionStrong"
           color={colors.secondaryText}
           align="center"
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          maxFontScale={MAX_GRID_FONT_SCALE}
           style={styles.column}
         >
           {weekdayInitials[weekday]}

@@ -1,7 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import { useTranslator } from '../../hooks/useStores';
-import { GUTTER, RAISED_SHADOW, SIZES } from '../../theme/layout';
+import { FLOATING_BUTTON_STYLE, GUTTER, SIZES } from '../../theme/layout';
 import { Button } from '../common/Button';
 
 /** The bottom padding that lets the month's last row scroll clear of the button. */
@@ -14,11 +12,7 @@ export function TodayButton({ onPress }) {
       icon="today-outline"
       label={getText('countdown.today')}
       onPress={onPress}
-      style={styles.button}
+      style={FLOATING_BUTTON_STYLE}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { position: 'absolute', end: GUTTER, bottom: GUTTER, boxShadow: RAISED_SHADOW },
-});

@@ -6,21 +6,33 @@ import { getMaxFontScale, getTextStyle } from '../../theme/typography';
 
 /**
  * Renders one string. The font and the writing direction follow the string itself, and the
- * alignment follows the layout: React Native mirrors `left` and `right` in right-to-left layouts.
+ * alignment follows the layout: React Native mirrors `left` in right-to-left layouts.
+ *
+ * The size follows the system font scale up to `maxFontScale`, unless `scale` is given. It is
+ * applied here because Android 14 scales line heights less than font sizes, which clips Arabic.
  */
-export function AppText({ variant = 'body', color, align = 'start', style, children, ...props }) {
-  const { colors, isRightToLeft } = useTheme();
-  const layoutDirection = isRightToLeft ? 'rtl' : 'ltr';
+export function AppText({
+  variant = 'body',
+  color,
+  align = 'left',
+  maxFontScale = getMaxFontScale(variant),
+  scale,
+  style,
+  children,
+  ...props
+}) {
+  const { colors, fontScale, isRightToLeft } = useTheme();
+  const isArabicScript = isRightToLeft || hasArabicScript(children);
 
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      allowFontScaling={false}
       style={[
-        getTextStyle(variant, isRightToLeft || hasArabicScript(children)),
+        getTextStyle(variant, isArabicScript, scale ?? Math.min(fontScale, maxFontScale)),
         {
           color: color ?? colors.text,
-          textAlign: TEXT_ALIGNMENTS[align],
-          writingDirection: getTextDirection(children) ?? layoutDirection,
+          textAlign: align,
+          writingDirection: getTextDirection(children) ?? (isRightToLeft ? 'rtl' : 'ltr'),
         },
         style,
       ]}
@@ -30,5 +42,3 @@ export function AppText({ variant = 'body', color, align = 'start', style, child
     </Text>
   );
 }
-
-const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' };

@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { hasArabicScript } from '../../domain/text';
 import { useTheme } from '../../hooks/useTheme';
@@ -17,6 +17,7 @@ export function AppTextInput({ label, value, style, ...props }) {
       maxFontSizeMultiplier={getMaxFontScale('body')}
       placeholderTextColor={colors.secondaryText}
       cursorColor={colors.accent}
+      selectionColor={Platform.select({ ios: colors.accent })}
       style={[
         { fontFamily, fontSize, color: colors.text, textAlign: isRightToLeft ? 'right' : 'left' },
         style,

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';
 import { Overlay } from './Overlay';
+import { PairRow } from './PairRow';
 
 /** Confirms a destructive action. `children` appear between the body and the buttons. */
 export function Dialog({
@@ -39,22 +40,15 @@ export function Dialog({
           </AppText>
           {children}
         </ScrollView>
-        <View style={styles.actions}>
+        <PairRow>
           <Button
             variant="secondary"
             label={cancelLabel ?? getText('common.cancel')}
             disabled={isBusy}
             onPress={onCancel}
-            style={styles.action}
           />
-          <Button
-            variant="danger"
-            label={confirmLabel}
-            isBusy={isBusy}
-            onPress={onConfirm}
-            style={styles.action}
-          />
-        </View>
+          <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+        </PairRow>
       </View>
     </Overlay>
   );
@@ -73,6 +67,4 @@ const styles = StyleSheet.create({
   },
   content: { alignItems: 'center', gap: 12, paddingTop: 4 },
   body: { alignSelf: 'stretch' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

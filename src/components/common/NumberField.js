@@ -11,7 +11,7 @@ const BASE_WIDTH = 96;
 /** A short field that accepts any digits and shows them in the language's numerals. */
 export function NumberField({ value, onChangeText, ...props }) {
   const { colors, fontScale } = useTheme();
-  const { formatNumber } = useTranslator();
+  const { formatNumber, getText } = useTranslator();
 
   return (
     <TextField
@@ -20,6 +20,7 @@ export function NumberField({ value, onChangeText, ...props }) {
       onChangeText={(text) => onChangeText(toLatinDigits(text))}
       inputMode="numeric"
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={getText('common.done')}
       style={[styles.field, { width: BASE_WIDTH * fontScale, backgroundColor: colors.background }]}
     />
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -11,10 +12,12 @@ import { useTheme } from '../../hooks/useTheme';
 export function Overlay({ isVisible, onClose, style, children }) {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  // A modal would otherwise cover the screen that a notification or a link opens.
+  const isFocused = useIsFocused();
 
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -22,6 +25,7 @@ export function Overlay({ isVisible, onClose, style, children }) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.root, { backgroundColor: colors.backdrop }, style]}
       >

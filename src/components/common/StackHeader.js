@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  // Centres a short title, and gives up its width before a long one wraps.
+  // Centres a short title, and shrinks before a long one wraps.
   spacer: { flexShrink: 100_000 },
 });

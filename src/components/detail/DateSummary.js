@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { formatRepeat } from '../../i18n/eventText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { PairRow } from '../common/PairRow';
 
 export function DateSummary({ occurrence }) {
   const { event, date } = occurrence;
@@ -12,14 +13,14 @@ export function DateSummary({ occurrence }) {
   const { getText, formatDate, formatTime } = translator;
 
   return (
-    <View style={styles.row}>
+    <PairRow>
       <SummaryCard
         label={getText(event.repeat === 'once' ? 'detail.date' : 'detail.nextDate')}
         value={formatDate(date, 'shortWithYear')}
         caption={event.time === null ? null : formatTime(event.time)}
       />
       <SummaryCard label={getText('detail.repeats')} value={formatRepeat(translator, event)} />
-    </View>
+    </PairRow>
   );
 }
 
@@ -37,6 +38,5 @@ function SummaryCard({ label, value, caption = null }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', gap: 4 },
+  card: { flexGrow: 1, gap: 4 },
 });

@@ -9,7 +9,7 @@ import { Badge } from '../common/Badge';
 import { AgeBadge } from '../events/AgeBadge';
 import { HERO_ICON_CLEARANCE, HeroBackground } from '../events/HeroBackground';
 
-/** `topPadding` is the height of the bar that lies over the hero's top. */
+/** `topPadding` is the height of the bar that overlays the hero's top. */
 export function DetailHero({ occurrence, topPadding }) {
   const { event } = occurrence;
   const { colors } = useTheme();

@@ -11,7 +11,7 @@ import { IconButton } from '../common/IconButton';
 
 export const TOP_BAR_HEIGHT = 60;
 
-/** Lies over the hero, and becomes opaque and shows `title` once content scrolls under it. */
+/** Overlays the hero, and becomes opaque and shows `title` once content scrolls under it. */
 export function DetailTopBar({ title, isOpaque }) {
   const { colors } = useTheme();
   const { getText } = useTranslator();

@@ -10,12 +10,12 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { GiftIdeaSection } from '../giftIdeas/GiftIdeaSection';
-import { ExportActions } from '../share/ExportActions';
 import { WidgetPinSection } from '../widgets/WidgetPinSection';
 import { DateSummary } from './DateSummary';
 import { DetailActionBar } from './DetailActionBar';
 import { DetailHero } from './DetailHero';
 import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
+import { ExportActions } from './ExportActions';
 import { ReminderList } from './ReminderList';
 
 const OPAQUE_BAR_SCROLL_OFFSET = 20;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { useAddToCalendar } from '../../hooks/useAddToCalendar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslator } from '../../hooks/useStores';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { PairRow } from '../common/PairRow';
 
 export function ExportActions({ occurrence }) {
   const { getText } = useTranslator();
@@ -14,14 +14,13 @@ export function ExportActions({ occurrence }) {
 
   return (
     <>
-      <View style={styles.row}>
+      <PairRow>
         <Button
           isCompact
           variant="secondary"
           icon="share-outline"
           label={getText('exportActions.shareCard')}
           onPress={() => router.navigate(`/event/${occurrence.event.id}/share`)}
-          style={styles.button}
         />
         <Button
           isCompact
@@ -32,9 +31,8 @@ export function ExportActions({ occurrence }) {
           // `disabled` would fade the label below the minimum contrast.
           aria-disabled={isAdded}
           onPress={isAdded ? undefined : addToCalendar}
-          style={styles.button}
         />
-      </View>
+      </PairRow>
       {status === 'denied' && (
         <CalendarProblem
           status={status}
@@ -67,8 +65,3 @@ function CalendarProblem({ status, ...actionProps }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-  button: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
-});

@@ -1,7 +1,5 @@
-import { StyleSheet } from 'react-native';
-
 import { useTranslator } from '../../hooks/useStores';
-import { GUTTER, RAISED_SHADOW, SIZES } from '../../theme/layout';
+import { FLOATING_BUTTON_STYLE, GUTTER, SIZES } from '../../theme/layout';
 import { IconButton } from '../common/IconButton';
 import { openNewEvent } from './openEvent';
 
@@ -17,11 +15,7 @@ export function AddEventButton() {
       size={SIZES.addButton}
       label={getText('common.addEvent')}
       onPress={() => openNewEvent()}
-      style={styles.button}
+      style={FLOATING_BUTTON_STYLE}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { position: 'absolute', end: GUTTER, bottom: GUTTER, boxShadow: RAISED_SHADOW },
-});

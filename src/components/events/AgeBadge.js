@@ -4,14 +4,14 @@ import { useTheme } from '../../hooks/useTheme';
 import { Badge } from '../common/Badge';
 
 /** The age or anniversary reached at `occurrence`. It renders nothing if there is none. */
-export function AgeBadge({ occurrence, isOnHero = false, ...props }) {
+export function AgeBadge({ occurrence, isOnHero = false }) {
   const { categories, colors } = useTheme();
   const ageText = useAgeText(occurrence);
   const age = getAge(occurrence);
   if (age === null) return null;
 
   const { text, tint } = categories[occurrence.event.category];
-  const badgeProps = { label: ageText, isLarge: isOnHero, ...props };
+  const badgeProps = { label: ageText, isLarge: isOnHero };
   if (age.isMilestone) {
     return (
       <Badge

@@ -14,16 +14,10 @@ const ICON_CENTER_FROM_END = 56;
 export const HERO_ICON_CLEARANCE = 76;
 
 /** Fills its parent with the category's gradient, rings and icon. `style` sets the corner radii. */
-export function HeroBackground({
-  category,
-  hasConfetti,
-  iconCenterY = 56,
-  ringRadii = RING_RADII,
-  style,
-}) {
+export function HeroBackground({ category, hasConfetti, iconCenterY = 56, style }) {
   const { categories, colors } = useTheme();
   const { dark, heroEnd, icon } = categories[category];
-  const outerRadius = Math.max(...ringRadii);
+  const outerRadius = Math.max(...RING_RADII);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.background, style]}>
@@ -34,7 +28,7 @@ export function HeroBackground({
         style={StyleSheet.absoluteFill}
       />
       <Rings
-        radii={ringRadii}
+        radii={RING_RADII}
         color={colors.heroControl}
         style={[
           styles.rings,

@@ -7,7 +7,7 @@ import { ListRow } from '../common/ListRow';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { ImportPreview } from './ImportPreview';
 
-/** Asks for the date order if the file leaves it open, then lists the file's rows. */
+/** Asks for the date order if it is ambiguous, then lists the file's rows. */
 export function FilePreview({ file, onChooseFile }) {
   const { name, csv } = file;
   const { getText } = useTranslator();

@@ -24,7 +24,8 @@ function createRows(type, items) {
 
 export function ImportList({ source, preview, selection, header }) {
   const { candidates, problems } = preview;
-  const { query, newMatches, addedMatches, newCount, isSelected, setSelected } = selection;
+  const { query, newMatches, addedMatches, newCount, isSelected, setCandidatesSelected } =
+    selection;
   const { getText } = useTranslator();
   const hasCandidates = candidates.length > 0;
   const isSearching = query !== '';
@@ -61,7 +62,7 @@ export function ImportList({ source, preview, selection, header }) {
       <CandidateRow
         candidate={candidate}
         isSelected={isSelected(candidate)}
-        onChange={setSelected}
+        onChange={setCandidatesSelected}
       />
     ),
     addedHeading: () => <ListHeading title={getText('importList.addedHeading')} />,
@@ -100,7 +101,7 @@ export function ImportList({ source, preview, selection, header }) {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         ListHeaderComponent={isSearching ? null : notices}
-        ListEmptyComponent={NoMatchState}
+        ListEmptyComponent={NoCandidateMatchState}
       />
     </>
   );
@@ -108,7 +109,7 @@ export function ImportList({ source, preview, selection, header }) {
 
 /** During a search, its action applies to the matches only. */
 function SelectionHeading({ selection }) {
-  const { newMatches, newCount, selectedCandidates, isSelected, setSelected } = selection;
+  const { newMatches, newCount, selectedCandidates, isSelected, setCandidatesSelected } = selection;
   const { getText } = useTranslator();
   const areAllSelected = newMatches.every(isSelected);
   return (
@@ -118,12 +119,12 @@ function SelectionHeading({ selection }) {
         totalCount: newCount,
       })}
       actionLabel={getText(areAllSelected ? 'importList.deselectAll' : 'importList.selectAll')}
-      onAction={() => setSelected(newMatches, !areAllSelected)}
+      onAction={() => setCandidatesSelected(newMatches, !areAllSelected)}
     />
   );
 }
 
-function NoMatchState() {
+function NoCandidateMatchState() {
   const { getText } = useTranslator();
   return (
     <MessageState

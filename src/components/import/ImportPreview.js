@@ -1,5 +1,6 @@
 import { useEventImport } from '../../hooks/useEventImport';
 import { useImportSelection } from '../../hooks/useImportSelection';
+import { KeyboardSafeView } from '../common/KeyboardSafeView';
 import { ImportFooter } from './ImportFooter';
 import { ImportList } from './ImportList';
 import { ImportProgress, ImportResult } from './ImportStatus';
@@ -23,7 +24,7 @@ export function ImportPreview({ source, preview, header }) {
   }
   if (isPending) return <ImportProgress {...progress} />;
   return (
-    <>
+    <KeyboardSafeView>
       <ImportList source={source} preview={preview} selection={selection} header={header} />
       <ImportFooter
         source={source}
@@ -31,6 +32,6 @@ export function ImportPreview({ source, preview, header }) {
         error={error}
         onImport={importCandidates}
       />
-    </>
+    </KeyboardSafeView>
   );
 }

@@ -14,6 +14,12 @@ export function PastList({ occurrences, onDelete }) {
   const [openEventId, setOpenEventId] = useState(null);
   const listRef = useTabListRef();
 
+  async function deleteEvent(event) {
+    const wasDeleted = await onDelete(event);
+    setOpenEventId((eventId) => (eventId === event.id ? null : eventId));
+    return wasDeleted;
+  }
+
   function renderRow({ item: occurrence }) {
     const { event } = occurrence;
     return (
@@ -21,7 +27,7 @@ export function PastList({ occurrences, onDelete }) {
         occurrence={occurrence}
         isOpen={event.id === openEventId}
         onOpenChange={(isOpen) => setOpenEventId(isOpen ? event.id : null)}
-        onDelete={() => onDelete(event)}
+        onDelete={() => deleteEvent(event)}
       />
     );
   }

@@ -14,7 +14,7 @@ import { DELETE_ACTION_OFFSET, DeleteAction } from './DeleteAction';
 const FULL_SWIPE_WIDTH_RATIO = 0.55;
 const ANIMATION_CONFIG = { duration: TRANSITION_MS };
 
-function createRestingAnimation(isOpen) {
+function createSnapAnimation(isOpen) {
   return withTiming(isOpen ? DELETE_ACTION_OFFSET : 0, ANIMATION_CONFIG);
 }
 
@@ -38,26 +38,29 @@ export function PastRow({ occurrence, isOpen, onOpenChange, onDelete }) {
   }, [eventId, offset]);
 
   useEffect(() => {
-    offset.set(createRestingAnimation(isOpen));
+    offset.set(createSnapAnimation(isOpen));
   }, [isOpen, offset]);
 
   function setRowOpen(shouldOpen) {
-    offset.set(createRestingAnimation(shouldOpen));
+    offset.set(createSnapAnimation(shouldOpen));
     onOpenChange(shouldOpen);
   }
 
   async function finishDeletion() {
-    await onDelete();
-    // After a failed write the row is still in the list.
-    setRowOpen(false);
+    const wasDeleted = await onDelete();
+    if (!wasDeleted) setRowOpen(false);
   }
 
   function startDeletion() {
-    offset.set(withTiming(width, ANIMATION_CONFIG, () => scheduleOnRN(finishDeletion)));
+    offset.set(
+      withTiming(width, ANIMATION_CONFIG, (isFinished) => {
+        if (isFinished) scheduleOnRN(finishDeletion);
+      }),
+    );
   }
 
   function handleRelease({ distance, projectedDistance }) {
-    // Momentum can call off a full swipe, but never completes one.
+    // Momentum can cancel a full swipe, but never completes one.
     if (Math.min(distance, projectedDistance) > width * FULL_SWIPE_WIDTH_RATIO) startDeletion();
     else setRowOpen(projectedDistance > DELETE_ACTION_OFFSET / 2);
   }

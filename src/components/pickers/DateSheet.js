@@ -12,6 +12,7 @@ import { MAX_YEAR, MIN_YEAR } from '../../domain/limits';
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
+import { FieldError } from '../common/FieldError';
 import { PickerSheet } from './PickerSheet';
 import { createWheelOptions, Wheel } from './Wheel';
 
@@ -68,16 +69,16 @@ function DateWheels({ parts, onChange }) {
         />
       </View>
       {isValidDate(date) ? (
-        <AppText variant="small" color={colors.secondaryText} align="center">
+        <AppText variant="caption" color={colors.secondaryText} align="center">
           {formatDate(date, 'longWithYear')}
         </AppText>
       ) : (
-        <AppText role="alert" variant="small" color={colors.danger} align="center">
-          {getText('picker.dayOutOfRange', {
+        <FieldError
+          message={getText('picker.dayOutOfRange', {
             month: formatDate(getMonthStart(date), 'monthWithYear'),
             dayCount: getMonthLength(parts.year, parts.month),
           })}
-        </AppText>
+        />
       )}
     </>
   );

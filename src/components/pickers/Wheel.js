@@ -1,6 +1,6 @@
 import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTheme } from '../../hooks/useTheme';
@@ -10,7 +10,11 @@ import { AppText } from '../common/AppText';
 const VirtualizedWheelPicker = withVirtualized(WheelPicker);
 const ITEM_HEIGHT = 48;
 const MAX_FONT_SCALE = 1.25;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+// iOS needs only the handler, and would list these English names as extra actions.
+const ACCESSIBILITY_ACTIONS = Platform.select({
+  android: [{ name: 'increment' }, { name: 'decrement' }],
+});
 
 /** Returns wheel options for the integers from `firstValue` to `lastValue`. */
 export function createWheelOptions(firstValue, lastValue, formatLabel) {
@@ -23,19 +27,14 @@ export function createWheelOptions(firstValue, lastValue, formatLabel) {
 function renderOption({ item }) {
   return (
     <View style={styles.option}>
-      <AppText
-        variant="bodyStrong"
-        align="center"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <AppText variant="bodyStrong" align="center" numberOfLines={1} maxFontScale={MAX_FONT_SCALE}>
         {item.label}
       </AppText>
     </View>
   );
 }
 
-/** `onChange` follows the option under the highlight, so a wheel that still turns is not stale. */
+/** `onChange` follows the option under the highlight, also while the wheel is scrolling. */
 export function Wheel({ label, options, value, onChange, flex = 1 }) {
   const { colors } = useTheme();
   const { playSelection } = useHaptics();
@@ -43,11 +42,11 @@ export function Wheel({ label, options, value, onChange, flex = 1 }) {
 
   // The picker scrolls to any new `value`, which would stop its momentum. While `value` only
   // mirrors the scroll position, the picker keeps the value at which the scroll began.
-  const [scroll, setScroll] = useState(null);
-  const pickerValue = scroll?.currentValue === value ? scroll.startValue : value;
+  const [scrollValues, setScrollValues] = useState(null);
+  const pickerValue = scrollValues?.currentValue === value ? scrollValues.startValue : value;
 
   function handleScroll({ item }) {
-    setScroll({ startValue: pickerValue, currentValue: item.value });
+    setScrollValues({ startValue: pickerValue, currentValue: item.value });
     onChange(item.value);
     playSelection();
   }
@@ -55,7 +54,7 @@ export function Wheel({ label, options, value, onChange, flex = 1 }) {
   function handleAccessibilityAction({ nativeEvent }) {
     const option = options[selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)];
     if (option === undefined) return;
-    setScroll(null);
+    setScrollValues(null);
     onChange(option.value);
   }
 
@@ -80,7 +79,7 @@ export function Wheel({ label, options, value, onChange, flex = 1 }) {
           renderItem={renderOption}
           overlayItemStyle={[styles.highlight, { backgroundColor: colors.accentTint }]}
           onValueChanging={handleScroll}
-          onValueChanged={() => setScroll(null)}
+          onValueChanged={() => setScrollValues(null)}
         />
       </View>
     </View>

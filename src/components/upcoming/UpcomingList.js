@@ -37,15 +37,15 @@ export function UpcomingList() {
 
 function renderRow({ item: row }) {
   if (row.type === 'hero') return <NextEventHero occurrence={row.occurrence} />;
-  if (row.type === 'month') return <MonthHeader monthStart={row.monthStart} />;
+  if (row.type === 'month') return <MonthLabel monthStart={row.monthStart} />;
   return <EventCard occurrence={row.occurrence} />;
 }
 
-function MonthHeader({ monthStart }) {
+function MonthLabel({ monthStart }) {
   const { formatDate } = useTranslator();
   const currentYear = useDeviceStore((state) => splitDate(state.today).year);
   const format = splitDate(monthStart).year === currentYear ? 'month' : 'monthWithYear';
-  return <SectionLabel style={styles.monthHeader}>{formatDate(monthStart, format)}</SectionLabel>;
+  return <SectionLabel style={styles.monthLabel}>{formatDate(monthStart, format)}</SectionLabel>;
 }
 
 function NothingUpcomingState() {
@@ -67,5 +67,5 @@ function NothingUpcomingState() {
 }
 
 const styles = StyleSheet.create({
-  monthHeader: { paddingTop: 6, paddingBottom: 8 },
+  monthLabel: { paddingTop: 6, paddingBottom: 8 },
 });

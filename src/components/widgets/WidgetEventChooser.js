@@ -9,6 +9,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { formatOccurrenceDate, selectShortDateFormat } from '../../i18n/eventText';
 import { GUTTER, RADII } from '../../theme/layout';
 import { AppText } from '../common/AppText';
+import { KeyboardSafeView } from '../common/KeyboardSafeView';
 import { MessageState } from '../common/MessageState';
 import { OptionRow } from '../common/OptionRow';
 import { SearchField } from '../common/SearchField';
@@ -39,7 +40,7 @@ export function WidgetEventChooser() {
   }
 
   return (
-    <>
+    <KeyboardSafeView>
       <View style={styles.search}>
         <SearchField label={getText('all.search')} value={query} onChangeText={changeQuery} />
       </View>
@@ -65,7 +66,7 @@ export function WidgetEventChooser() {
         }
         bottomPadding={insets.bottom + GUTTER}
       />
-    </>
+    </KeyboardSafeView>
   );
 }
 
