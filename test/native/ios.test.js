@@ -42,6 +42,28 @@ describe('capabilities', () => {
   });
 });
 
+describe('scene life cycle', () => {
+  test('the scene manifest names SceneDelegate', () => {
+    const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+    ]);
+  });
+
+  test('the project compiles SceneDelegate.swift', () => {
+    expect(readGeneratedText('ios/Yadgar.xcodeproj/project.pbxproj')).toContain(
+      'SceneDelegate.swift in Sources',
+    );
+  });
+
+  test('the app delegate starts React Native, so a background launch needs no scene', () => {
+    expect(readGeneratedText('ios/Yadgar/AppDelegate.swift')).toContain(
+      'factory.startReactNative(',
+    );
+  });
+});
+
 describe('data', () => {
   test('device backups include the stored events', () => {
     expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);

@@ -6,6 +6,8 @@ import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 
 import { REPOSITORY_ROOT } from './support/expoCli';
 
+const SWIFT_DIRECTORIES = ['modules', 'plugins', 'targets'];
+
 registerDynamicLanguage({ swift });
 
 /** The parser wraps unexpected text in an ERROR node, and inserts an empty node for a missing token. */
@@ -37,7 +39,7 @@ test.each([
   expect(listSyntaxErrors(source)).not.toEqual([]);
 });
 
-test.each(['modules', 'targets'].flatMap(listSwiftPaths))('%s has no syntax error', (filePath) => {
+test.each(SWIFT_DIRECTORIES.flatMap(listSwiftPaths))('%s has no syntax error', (filePath) => {
   const source = readFileSync(path.join(REPOSITORY_ROOT, filePath), 'utf8');
 
   expect(listSyntaxErrors(source)).toEqual([]);
