@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-const CHANNEL_ID = 'reminders';
+import { CHANNEL_ID, scheduleNotifications } from './scheduleNotifications';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -46,42 +46,6 @@ function getPermission() {
 async function requestPermission() {
   await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   return getPermission();
-}
-
-function scheduleItem({ notificationId, eventId, fireAt, title, body }) {
-  return Notifications.scheduleNotificationAsync({
-    identifier: notificationId,
-    content: { title, body, sound: true, data: { eventId } },
-    trigger: {
-      type: Notifications.SchedulableTriggerInputTypes.DATE,
-      date: fireAt,
-      channelId: CHANNEL_ID,
-    },
-  });
-}
-
-/**
- * Makes `items` the only pending notifications. One that stays is replaced by its identifier and
- * never cancelled, so an interrupted run loses none. Rejects after every item has been attempted.
- */
-async function scheduleNotifications(items) {
-  const plannedIds = new Set(items.map((item) => item.notificationId));
-  const obsoleteIds = (await Notifications.getAllScheduledNotificationsAsync())
-    .map((request) => request.identifier)
-    .filter((id) => !plannedIds.has(id));
-
-  const results = [
-    ...(await Promise.allSettled(
-      obsoleteIds.map((id) => Notifications.cancelScheduledNotificationAsync(id)),
-    )),
-    ...(await Promise.allSettled(items.map(scheduleItem))),
-  ];
-  const failures = results.filter((result) => result.status === 'rejected');
-  if (failures.length > 0) {
-    throw new Error(`${failures.length} of ${results.length} notification requests failed`, {
-      cause: failures[0].reason,
-    });
-  }
 }
 
 /** Calls `listener(eventId)` for each tapped notification, also the one that launched the app. */
