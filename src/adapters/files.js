@@ -1,8 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { File } from 'expo-file-system';
 
-const EXPORT_DIRECTORY_NAME = 'exports';
+import { deleteSharedFile, shareFile } from './sharedFile';
 
 /**
  * Resolves to `{ name, byteCount, readBytes, releaseFile }`, or to null if the user cancels. The
@@ -24,26 +23,9 @@ async function pickFile() {
   };
 }
 
-function getExportDirectory() {
-  return new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
-}
-
-/** Deletes the file that `shareTextFile` left in the cache directory, if there is one. */
-function deleteSharedFile() {
-  const directory = getExportDirectory();
-  if (directory.exists) directory.delete();
-}
-
-/**
- * Resolves when the share sheet closes; neither platform reports whether the file was saved. The
- * file stays until the next call, because an Android app can read it after the sheet has closed.
- */
-async function shareTextFile({ name, text, mimeType }) {
-  deleteSharedFile();
-  const file = new File(getExportDirectory(), name);
-  file.create({ intermediates: true });
-  file.write(text);
-  await shareAsync(file.uri, { mimeType });
+/** Resolves when the share sheet closes. */
+function shareTextFile({ name, text, mimeType }) {
+  return shareFile({ name, content: text, encoding: 'utf8', mimeType });
 }
 
 export const files = { pickFile, shareTextFile, deleteSharedFile };

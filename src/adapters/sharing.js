@@ -1,15 +1,14 @@
-import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-/**
- * Offers `view` as a PNG with one pixel per device pixel, and resolves when the share sheet closes.
- * The temporary file is left to the system, because an Android app can read it after that.
- */
+import { shareFile } from './sharedFile';
+
+/** Offers `view` as a PNG with one pixel per device pixel. Resolves when the share sheet closes. */
 async function shareViewAsImage(view) {
-  const pathOrUri = await captureRef(view, { format: 'png', result: 'tmpfile' });
-  const uri = Platform.OS === 'ios' ? `file://${pathOrUri}` : pathOrUri;
-  await shareAsync(uri, { mimeType: 'image/png' });
+  // A `tmpfile` result would be outside the directory that `deleteSharedFile` deletes.
+  const content = await captureRef(view, { format: 'png', result: 'base64' });
+  // Receiving apps cache an image by its URI, so each capture has its own name.
+  const name = `yadgar-${Date.now()}.png`;
+  await shareFile({ name, content, encoding: 'base64', mimeType: 'image/png' });
 }
 
 export const sharing = { shareViewAsImage };
