@@ -13,8 +13,12 @@ export const system = {
   keepSplashScreen: () => SplashScreen.preventAutoHideAsync(),
   hideSplashScreen: () => SplashScreen.hide(),
 
-  // `Updates.reloadAsync` rejects in debug builds.
-  reloadApp: () => (__DEV__ ? reloadAppAsync() : Updates.reloadAsync()),
+  reloadApp() {
+    // The native module keeps the last link across a reload, and the router would open it again.
+    Linking.clearInitialURL();
+    // `Updates.reloadAsync` rejects in debug builds.
+    return __DEV__ ? reloadAppAsync() : Updates.reloadAsync();
+  },
 
   addForegroundListener(listener) {
     const subscription = AppState.addEventListener('change', (state) => {

@@ -1,4 +1,5 @@
 import { reloadAppAsync } from 'expo';
+import * as Linking from 'expo-linking';
 import * as Updates from 'expo-updates';
 import { Appearance, AppState } from 'react-native';
 
@@ -7,6 +8,10 @@ import { system } from '../../src/adapters/system';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-updates', () => ({ reloadAsync: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
 
 test.each([
   ['debug', true, reloadAppAsync],
@@ -22,6 +27,14 @@ test.each([
     expect(expectedFunction).toHaveBeenCalledTimes(1);
   },
 );
+
+test('a reload clears the link that last opened the app', async () => {
+  const clearInitialURL = jest.spyOn(Linking, 'clearInitialURL');
+
+  await system.reloadApp();
+
+  expect(clearInitialURL).toHaveBeenCalledTimes(1);
+});
 
 test('only the active state counts as the foreground', () => {
   const listener = jest.fn();
