@@ -26,6 +26,11 @@ export function createYearlessDate({ month, day }, today) {
   return joinDate({ year, month, day });
 }
 
+/** `parts` is `{ year, month, day }`, with a null `year` if it is unknown. */
+export function createBaseDate(parts, today) {
+  return parts.year === null ? createYearlessDate(parts, today) : joinDate(parts);
+}
+
 /** `hasYear` is whether the year of `fields.date` came from the source. */
 export function createCandidate(id, fields, hasYear) {
   return { id, input: createEventInput(fields), hasYear, foldedTitle: foldText(fields.title) };

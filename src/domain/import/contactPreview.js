@@ -1,7 +1,7 @@
-import { joinDate, splitDate } from '../calendarDate';
+import { splitDate } from '../calendarDate';
 import { MAX_TITLE_LENGTH, MIN_YEAR } from '../limits';
 import { isWithinLength } from '../text';
-import { createCandidate, createPreview, createYearlessDate, normalizeTitle } from './candidates';
+import { createBaseDate, createCandidate, createPreview, normalizeTitle } from './candidates';
 import { isExistingDay, parseDateText, resolveDate } from './dateText';
 
 function truncateTitle(title) {
@@ -33,7 +33,7 @@ function readContact({ id, name, birthday }, today) {
   const hasYear = parts.year !== null;
   const fields = {
     title,
-    date: hasYear ? joinDate(parts) : createYearlessDate(parts, today),
+    date: createBaseDate(parts, today),
     category: 'birthday',
     repeat: 'yearly',
     originYear: parts.year,

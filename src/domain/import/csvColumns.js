@@ -1,95 +1,22 @@
+import { HEADERS_BY_FIELD } from './csvHeaders';
 import { toKeyword } from './keywords';
-
-const FULL_NAME_HEADERS = [
-  'name',
-  'full name',
-  'الاسم',
-  'الاسم الكامل',
-  'الاسم الثلاثي',
-  'ناو',
-  'ناوی تەواو',
-  'ناوی سیانی',
-];
-const OCCASION_HEADERS = ['event', 'occasion', 'المناسبة', 'الحدث', 'بۆنە'];
-
-/** Each field takes the column with the earliest of its headers. */
-const HEADERS_BY_FIELD = {
-  name: ['first name', 'given name', 'الاسم الأول', 'ناوی یەکەم', ...FULL_NAME_HEADERS, 'person'],
-  middleName: ['middle name', 'additional name', 'الاسم الأوسط', 'ناوی ناوەڕاست'],
-  lastName: [
-    'last name',
-    'family name',
-    'surname',
-    'اسم العائلة',
-    'الاسم الأخير',
-    'ناوی خێزان',
-    'پاشناو',
-  ],
-  alternativeName: [...FULL_NAME_HEADERS, 'nickname'],
-  organization: ['organization name', 'organization 1 - name'],
-  title: [
-    'title',
-    'event name',
-    'subject',
-    'اسم المناسبة',
-    'ناوی بۆنە',
-    ...OCCASION_HEADERS,
-    'العنوان',
-    'ناونیشان',
-  ],
-  date: ['date', 'event date', 'start date', 'التاريخ', 'تاريخ المناسبة', 'ڕێکەوت', 'بەروار'],
-  birthday: [
-    'birthday',
-    'birth date',
-    'date of birth',
-    'dob',
-    'born',
-    'تاريخ الميلاد',
-    'تاريخ الولادة',
-    'عيد الميلاد',
-    'الميلاد',
-    'ڕۆژی لەدایکبوون',
-    'ڕێکەوتی لەدایکبوون',
-    'بەرواری لەدایکبوون',
-    'لەدایکبوون',
-  ],
-  anniversary: ['anniversary', 'الذكرى السنوية', 'ساڵیاد'],
-  year: [
-    'birth year',
-    'year of birth',
-    'start year',
-    'year',
-    'سنة الميلاد',
-    'السنة',
-    'ساڵی لەدایکبوون',
-    'ساڵ',
-  ],
-  category: ['category', 'type', 'event type', 'الفئة', 'النوع', 'التصنيف', 'جۆر'],
-  repeat: ['repeat', 'repeats', 'recurrence', 'التكرار', 'دووبارەبوونەوە', 'دووبارە'],
-  time: ['time', 'start time', 'الوقت', 'الساعة', 'کات', 'کاتژمێر'],
-  note: [
-    'note',
-    'notes',
-    'comment',
-    'comments',
-    'description',
-    'ملاحظة',
-    'ملاحظات',
-    'تێبینی',
-    'تێبینییەکان',
-  ],
-  yearMatter: ['yearMatter'],
-};
 
 const KEYWORDS_BY_FIELD = Object.entries(HEADERS_BY_FIELD).map(([field, headers]) => [
   field,
   headers.map(toKeyword),
 ]);
 
-/** A remark after the column's name, as in "Date (dd/mm/yyyy)". */
+/** A suffix of the column's name, as in "Date (dd/mm/yyyy)". */
 const FORMAT_HINT = /\([dmyh\s./:-]+\)$/i;
 
-export const DATE_FIELDS = ['date', 'birthday', 'anniversary'];
+/** "Employee name" and the like, after `toKeyword`. Used if no name or title column exists. */
+const FALLBACK_NAME_HEADER = /name$|^who$|^contact$|^اسم|^ناوي/;
+
+/** In one of `VALUE_FIELDS`, these mean an empty cell. Outlook exports a missing date as 0/0/00. */
+const EMPTY_VALUE = /^([-–—?؟]+|n\/a|unknown|غير معروف|نەزانراو|0\/0\/00)$/i;
+
+const DATE_FIELDS = ['date', 'birthday', 'anniversary'];
+const VALUE_FIELDS = [...DATE_FIELDS, 'day', 'month', 'year', 'category', 'repeat', 'time'];
 
 /**
  * Returns the column index of every field, or -1 for a field without a column. Returns null unless
@@ -104,7 +31,13 @@ export function findColumns(cells) {
     ]),
   );
   const hasColumn = (field) => columns[field] !== -1;
-  return ['name', 'title'].some(hasColumn) && DATE_FIELDS.some(hasColumn) ? columns : null;
+  if (!DATE_FIELDS.some(hasColumn) && !['day', 'month'].every(hasColumn)) return null;
+  if (['name', 'title'].some(hasColumn)) return columns;
+
+  const nameIndex = cellKeywords.findIndex(
+    (keyword, index) => FALLBACK_NAME_HEADER.test(keyword) && index !== columns.lastName,
+  );
+  return nameIndex === -1 ? null : { ...columns, name: nameIndex };
 }
 
 /** An export of contacts has split names or an organization, and no general date column. */
@@ -116,5 +49,11 @@ export function hasAddressBookColumns({ date, lastName, organization }) {
 export function readFields(cells, columns) {
   const fields = {};
   for (const field in columns) fields[field] = cells[columns[field]] ?? '';
+  for (const field of VALUE_FIELDS) fields[field] = fields[field].replace(EMPTY_VALUE, '');
   return fields;
+}
+
+/** Returns the names of the date fields that have text in `fields`. */
+export function listDateFields(fields) {
+  return DATE_FIELDS.filter((field) => fields[field] !== '');
 }

@@ -1,16 +1,11 @@
 /** Turns one date cell and the rest of its row into a candidate or a problem. */
-import { joinDate, splitDate } from '../calendarDate';
+import { addMonths } from '../calendarDate';
 import { isBirthdayOrAnniversary } from '../categories';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, MAX_YEAR, MIN_YEAR } from '../limits';
 import { isWithinLength, parseInteger } from '../text';
-import { createCandidate, createYearlessDate, normalizeTitle } from './candidates';
-import {
-  findCategory,
-  findCategoryInTitle,
-  isAllDayText,
-  isFalseText,
-  parseRepeatText,
-} from './csvValues';
+import { createBaseDate, createCandidate, normalizeTitle } from './candidates';
+import { readCategory } from './csvCategory';
+import { findCategory, isAllDayText, parseBooleanText, parseRepeatText } from './csvValues';
 import { isExistingDay, resolveDate } from './dateText';
 import { parseTimeText } from './timeText';
 
@@ -22,6 +17,8 @@ class RowError extends Error {
 }
 
 function readName({ name, middleName, lastName, alternativeName }) {
+  const isFullName = name === alternativeName && name.endsWith(` ${lastName}`);
+  if (isFullName) return name;
   return `${name} ${middleName} ${lastName}`.trim() || alternativeName;
 }
 
@@ -47,7 +44,7 @@ function readDateParts({ fields, dateField, parsedDate }, dateOrder) {
   if (dateText === '') throw new RowError('missingDate');
   const parts = resolveDate(parsedDate, dateOrder);
   if (parts === null) throw new RowError(parsedDate.cause ?? 'ambiguousDate', dateText);
-  if (isFalseText(fields.yearMatter)) return { ...parts, year: null };
+  if (parseBooleanText(fields.yearMatter) === false) return { ...parts, year: null };
 
   const year = parts.year ?? readYearCell({ fields, dateField });
   if (year === null) return parts;
@@ -60,49 +57,56 @@ function readDateParts({ fields, dateField, parsedDate }, dateOrder) {
   return { ...parts, year };
 }
 
+/** `isOrigin` is whether the date has no year or is not in the future, as with a date of birth. */
+function readDate(entry, dateOrder, today) {
+  const parts = readDateParts(entry, dateOrder);
+  const hasYear = parts.year !== null;
+  const date = createBaseDate(parts, today);
+  return {
+    date,
+    year: parts.year,
+    hasYear,
+    isOrigin: !hasYear || date <= today,
+    isOverYearAhead: date > addMonths(today, 12),
+  };
+}
+
 function readTime({ fields, parsedDate }) {
+  if (parseBooleanText(fields.allDay)) return null;
   if (isAllDayText(fields.time)) return parsedDate.time;
   const time = parseTimeText(fields.time);
   if (time === null) throw new RowError('invalidTime', fields.time);
   return time;
 }
 
-/** `isOrigin` is whether the date has no year or has arrived, as a date of birth has. */
-function readCategory({ fields, dateField }, isOrigin) {
-  const statedCategory = findCategory(fields.category) ?? findCategory(fields.title);
-  if (statedCategory !== null) return statedCategory;
-  if (dateField !== 'date') return dateField;
-  if (!isOrigin) return 'other';
-
-  const isNameOnly = [fields.title, fields.category, fields.repeat, fields.time].join('') === '';
-  return findCategoryInTitle(fields.title || fields.name) ?? (isNameOnly ? 'birthday' : 'other');
-}
-
-function readRepeat({ fields, dateField }, category, { hasYear, isOrigin }) {
-  if (fields.repeat !== '') {
-    const repeatFields = parseRepeatText(fields.repeat);
-    if (repeatFields === null) throw new RowError('invalidRepeat', fields.repeat);
-    return repeatFields;
-  }
+function isYearlyByDefault({ fields, dateField }, category, { hasYear, isOrigin }) {
   // Every event of Birday is yearly, and only its files have a yearMatter column.
   const isYearlyColumn = dateField !== 'date' || fields.yearMatter !== '';
   const isPersonalDate = category === 'other' && fields.name !== '' && isOrigin && !fields.time;
-  const isYearly =
-    isBirthdayOrAnniversary(category) || isYearlyColumn || isPersonalDate || !hasYear;
-  return { repeat: isYearly ? 'yearly' : 'once' };
+  return isBirthdayOrAnniversary(category) || isYearlyColumn || isPersonalDate || !hasYear;
+}
+
+/** "Yes" names no period, so it is accepted only if `isYearly`. */
+function readRepeat({ fields }, isYearly) {
+  if (fields.repeat === '') return { repeat: isYearly ? 'yearly' : 'once' };
+  if (isYearly && parseBooleanText(fields.repeat)) return { repeat: 'yearly' };
+
+  const repeatFields = parseRepeatText(fields.repeat);
+  if (repeatFields === null) throw new RowError('invalidRepeat', fields.repeat);
+  return repeatFields;
 }
 
 /** An earlier year in the year cell means that the date is a later occurrence, not the origin. */
-function readOriginYear(entry, dateYear, isOrigin) {
+function readOriginYear(entry, { year: dateYear, isOrigin }) {
   const statedYear = readYearCell(entry);
   if (statedYear >= MIN_YEAR && statedYear < dateYear) return statedYear;
   return isOrigin ? dateYear : null;
 }
 
-/** A category that the app lacks is kept as the first line of the note. */
-function readNote({ fields }) {
-  const unknownCategory = findCategory(fields.category) === null ? fields.category : '';
-  const note = `${unknownCategory}\n${fields.note}`.trim();
+/** A category cell that does not name `category` is kept as the first line of the note. */
+function readNote({ fields }, category) {
+  const unusedCategory = findCategory(fields.category) === category ? '' : fields.category;
+  const note = `${unusedCategory}\n${fields.note}`.trim();
   if (!isWithinLength(note, MAX_NOTE_LENGTH)) throw new RowError('longNote');
   return note || null;
 }
@@ -112,17 +116,15 @@ function readCandidate(entry, title, dateOrder, today) {
   if (title === '') throw new RowError('missingTitle');
   if (!isWithinLength(title, MAX_TITLE_LENGTH)) throw new RowError('longTitle');
 
-  const parts = readDateParts(entry, dateOrder);
-  const hasYear = parts.year !== null;
-  const date = hasYear ? joinDate(parts) : createYearlessDate(parts, today);
-  const isOrigin = !hasYear || date <= today;
-  const category = readCategory(entry, isOrigin);
-  const repeatFields = readRepeat(entry, category, { hasYear, isOrigin });
+  const dateInfo = readDate(entry, dateOrder, today);
+  const { date, hasYear } = dateInfo;
+  const category = readCategory(entry, dateInfo);
+  const repeatFields = readRepeat(entry, isYearlyByDefault(entry, category, dateInfo));
   if (!hasYear && repeatFields.repeat !== 'yearly') {
     throw new RowError('missingYear', entry.fields[entry.dateField]);
   }
-  // No occurrence precedes the base date, so a mistyped year would silence the birthday.
-  if (category === 'birthday' && parts.year > splitDate(today).year + 1) {
+  // No occurrence precedes the base date, so a mistyped year would skip the next birthday.
+  if (category === 'birthday' && dateInfo.isOverYearAhead) {
     throw new RowError('futureBirthday', entry.fields[entry.dateField]);
   }
 
@@ -132,10 +134,8 @@ function readCandidate(entry, title, dateOrder, today) {
     time: readTime(entry),
     category,
     ...repeatFields,
-    note: readNote(entry),
-    originYear: isBirthdayOrAnniversary(category)
-      ? readOriginYear(entry, parts.year, isOrigin)
-      : null,
+    note: readNote(entry, category),
+    originYear: isBirthdayOrAnniversary(category) ? readOriginYear(entry, dateInfo) : null,
   };
   return createCandidate(entry.id, fields, hasYear);
 }

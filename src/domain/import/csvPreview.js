@@ -1,20 +1,18 @@
 import { AppError } from '../AppError';
 import { createPreview } from './candidates';
-import { DATE_FIELDS } from './csvColumns';
+import { listDateFields } from './csvColumns';
 import { readCsvEntry } from './csvEntry';
 import { readCsvTable } from './csvTable';
-import { findDateOrder, isAmbiguousDate, parseDateText } from './dateText';
+import { findDateOrder, isAmbiguousDate, parseDateText, parseDayAndMonth } from './dateText';
 
-function createEntry({ rowNumber, fields, hasExtraCells }, dateField) {
-  const parsedDate = parseDateText(fields[dateField]);
-  return {
-    id: `${rowNumber}-${dateField}`,
-    rowNumber,
-    fields,
-    hasExtraCells,
-    dateField,
-    parsedDate,
-  };
+function createEntry(row, dateField, parsedDate = parseDateText(row.fields[dateField])) {
+  return { ...row, id: `${row.rowNumber}-${dateField}`, dateField, parsedDate };
+}
+
+function createDayAndMonthEntry(row) {
+  const { day, month } = row.fields;
+  const fields = { ...row.fields, date: `${day}/${month}` };
+  return createEntry({ ...row, fields }, 'date', parseDayAndMonth(day, month));
 }
 
 /**
@@ -22,9 +20,10 @@ function createEntry({ rowNumber, fields, hasExtraCells }, dateField) {
  * file such a row gets an entry too, so that it is reported.
  */
 function createEntries(row, isAddressBook) {
-  const dateFields = DATE_FIELDS.filter((field) => row.fields[field] !== '');
-  if (dateFields.length === 0 && !isAddressBook) return [createEntry(row, 'date')];
-  return dateFields.map((dateField) => createEntry(row, dateField));
+  const dateFields = listDateFields(row.fields);
+  if (dateFields.length > 0) return dateFields.map((dateField) => createEntry(row, dateField));
+  if (row.fields.month !== '') return [createDayAndMonthEntry(row)];
+  return isAddressBook ? [] : [createEntry(row, 'date')];
 }
 
 /**

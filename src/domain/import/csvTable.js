@@ -4,7 +4,7 @@ import { AppError } from '../AppError';
 import { MAX_EVENT_COUNT } from '../limits';
 import { findColumns, hasAddressBookColumns, readFields } from './csvColumns';
 
-const DELIMITERS = [',', ';', '\t'];
+const DELIMITERS = [',', ';', '\t', '،', '؛'];
 /** The header lies within this many rows, blank ones aside, and this many characters. */
 const HEADER_SEARCH_ROW_COUNT = 20;
 const HEADER_SEARCH_LENGTH = 20_000;

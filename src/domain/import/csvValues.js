@@ -1,11 +1,18 @@
-/** The words of the category, repeat, time and yearMatter columns. */
+/** The words of the category, repeat, time and boolean columns. */
 import { MAX_INTERVAL } from '../limits';
 import { foldText } from '../text';
 import { createKeywordLookup, toKeyword } from './keywords';
 
 const CATEGORY_WORDS = {
   birthday: ['birthday', 'birthdays', 'عيد ميلاد', 'ڕۆژی لەدایکبوون', 'لەدایکبوون'],
-  anniversary: ['anniversary', 'wedding anniversary', 'ذكرى سنوية', 'ذكرى زواج', 'ساڵیاد'],
+  anniversary: [
+    'anniversary',
+    'wedding anniversary',
+    'ذكرى سنوية',
+    'ذكرى زواج',
+    'عيد زواج',
+    'ساڵیاد',
+  ],
   wedding: ['wedding', 'زفاف', 'زواج', 'هاوسەرگیری', 'زەماوەند'],
   work: ['work', 'عمل', 'کار'],
   holiday: ['holiday', 'عطلة', 'إجازة', 'پشوو'],
@@ -15,6 +22,9 @@ const CATEGORY_WORDS = {
 const TITLE_KEYWORDS = ['birthday', 'anniversary'].flatMap((category) =>
   CATEGORY_WORDS[category].map((word) => ({ category, keyword: toKeyword(word) })),
 );
+
+/** A birthday party happens once, and not always on the birthday. */
+const PARTY_KEYWORDS = ['party', 'dinner', 'حفل', 'ئاهەنگ'].map(toKeyword);
 
 /** "Every 3 weeks" in each language, after `foldText`. */
 const INTERVAL_PATTERN = /^(?:every|كل|هەر) (\d+) (\S+)(?: جارێك)?$/;
@@ -26,7 +36,19 @@ function createCustomRepeat(intervalN, intervalUnit) {
 const findNamedRepeat = createKeywordLookup([
   [
     { repeat: 'once' },
-    ['once', 'one-time', 'never', 'none', 'no', 'مرة واحدة', 'لا', 'یەک جار', 'نەخێر'],
+    [
+      'once',
+      'one-time',
+      'never',
+      'none',
+      'no',
+      'false',
+      'does not repeat',
+      'مرة واحدة',
+      'لا',
+      'یەک جار',
+      'نەخێر',
+    ],
   ],
   [
     { repeat: 'yearly' },
@@ -39,24 +61,33 @@ const findNamedRepeat = createKeywordLookup([
     ['weekly', 'every week', 'أسبوعيًا', 'أسبوعي', 'كل أسبوع', 'هەفتانە'],
   ],
   [createCustomRepeat(2, 'day'), ['كل يومين']],
-  [createCustomRepeat(2, 'week'), ['كل أسبوعين']],
+  [createCustomRepeat(2, 'week'), ['fortnightly', 'كل أسبوعين']],
   [createCustomRepeat(2, 'month'), ['كل شهرين']],
+  [createCustomRepeat(3, 'month'), ['quarterly']],
 ]);
 
-const findIntervalUnit = createKeywordLookup([
-  ['day', ['day', 'days', 'يوم', 'يومًا', 'أيام', 'ڕۆژ']],
-  ['week', ['week', 'weeks', 'أسبوع', 'أسبوعًا', 'أسابيع', 'هەفتە']],
-  ['month', ['month', 'months', 'شهر', 'شهرًا', 'أشهر', 'مانگ']],
+/** Returns the repeat for one of the unit that the text names, or null. */
+const findUnitRepeat = createKeywordLookup([
+  [createCustomRepeat(1, 'day'), ['day', 'days', 'يوم', 'يومًا', 'أيام', 'ڕۆژ']],
+  [createCustomRepeat(1, 'week'), ['week', 'weeks', 'أسبوع', 'أسبوعًا', 'أسابيع', 'هەفتە']],
+  [createCustomRepeat(1, 'month'), ['month', 'months', 'شهر', 'شهرًا', 'أشهر', 'مانگ']],
+  [createCustomRepeat(12, 'month'), ['year', 'years', 'سنة', 'سنوات', 'ساڵ']],
 ]);
 
 const ALL_DAY_KEYWORDS = ['', 'all day', 'طوال اليوم', 'هەموو ڕۆژەکە'].map(toKeyword);
-const FALSE_KEYWORDS = ['false', 'no', '0'];
+
+/** Returns true or false for text such as "yes" or "0", and null for other text. */
+export const parseBooleanText = createKeywordLookup([
+  [true, ['true', 'yes', '1', 'نعم', 'بەڵێ']],
+  [false, ['false', 'no', '0', 'لا', 'نەخێر']],
+]);
 
 export const findCategory = createKeywordLookup(Object.entries(CATEGORY_WORDS));
 
 /** Returns `birthday` or `anniversary` for a title such as "Sam's birthday", and otherwise null. */
 export function findCategoryInTitle(title) {
   const titleKeyword = toKeyword(title);
+  if (PARTY_KEYWORDS.some((keyword) => titleKeyword.includes(keyword))) return null;
   return TITLE_KEYWORDS.find(({ keyword }) => titleKeyword.includes(keyword))?.category ?? null;
 }
 
@@ -65,16 +96,12 @@ export function parseRepeatText(text) {
   const match = INTERVAL_PATTERN.exec(foldText(text));
   if (match === null) return findNamedRepeat(text);
 
-  const intervalN = Number(match[1]);
-  const intervalUnit = findIntervalUnit(match[2]);
-  const isValid = intervalUnit !== null && intervalN >= 1 && intervalN <= MAX_INTERVAL;
-  return isValid ? createCustomRepeat(intervalN, intervalUnit) : null;
+  const unitRepeat = findUnitRepeat(match[2]);
+  if (unitRepeat === null) return null;
+  const intervalN = Number(match[1]) * unitRepeat.intervalN;
+  return intervalN >= 1 && intervalN <= MAX_INTERVAL ? { ...unitRepeat, intervalN } : null;
 }
 
 export function isAllDayText(text) {
   return ALL_DAY_KEYWORDS.includes(toKeyword(text));
-}
-
-export function isFalseText(text) {
-  return FALSE_KEYWORDS.includes(toKeyword(text));
 }

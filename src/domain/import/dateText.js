@@ -13,7 +13,7 @@ const LEAP_YEAR = 2000;
 const PLACEHOLDER_YEARS = ['0000', '1604'];
 const INVALID_DATE = { dayFirst: null, monthFirst: null, time: null, cause: 'invalidDate' };
 
-const TOKEN = /\d+|[^\d\s,،./\\\u061C\u202A-\u202E\u2013-]+/g;
+const TOKEN = /\d+|[^\d\s,،.٫/\\\u061C\u202A-\u202E\u2066-\u2069\u2010-\u2014-]+/g;
 const NUMBER = /^\d/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
 const VCARD_DATE_WITHOUT_YEAR = /^--(\d\d)-?(\d\d)$/;
@@ -94,6 +94,11 @@ export function parseDateText(text) {
   const time = parseTimeText(timeText);
   if (time === null) return INVALID_DATE;
   return time === '00:00' ? parsedDate : { ...parsedDate, time };
+}
+
+/** Reads separate day and month cells. The year-first form leaves them only one order. */
+export function parseDayAndMonth(dayText, monthText) {
+  return parseDateText(`${PLACEHOLDER_YEARS[0]}-${monthText}-${dayText}`);
 }
 
 export function isAmbiguousDate({ dayFirst, monthFirst }) {

@@ -21,7 +21,7 @@ const IGNORED_WORDS = new Set(
   [
     ...LOCALES.flatMap((locale) => locale.weekdays),
     ...english.weekdaysShort,
-    ...['st', 'nd', 'rd', 'th', 'of', 'ی', 'م'],
+    ...['st', 'nd', 'rd', 'th', 'of', 'من', 'ی', 'م'],
   ].map(foldText),
 );
 
@@ -30,8 +30,9 @@ export const findMonth = createKeywordLookup([
   ...MONTH_NAME_LISTS.flatMap((names) => names.map((name, index) => [index + 1, [name]])),
   [3, ['ئازار']],
   [5, ['مایس']],
-  [7, ['تەمووز', 'تەموز']],
-  [9, ['Sept', 'ئەیلول']],
+  [6, ['يونيه']],
+  [7, ['يوليه', 'تەمووز']],
+  [9, ['Sept']],
 ]);
 
 export function isIgnoredWord(foldedWord) {

@@ -7,7 +7,9 @@ export function toKeyword(text) {
     .replace(/(^| )ال|[\s_.:*"()-]/g, '')
     .replace(/[ةەھ]/g, 'ه')
     .replace(/ڕ/g, 'ر')
-    .replace(/ڵ/g, 'ل');
+    .replace(/ڵ/g, 'ل')
+    .replace(/ێ/g, 'ي')
+    .replace(/وو|ۆ/g, 'و');
 }
 
 /**
