@@ -1,4 +1,5 @@
 import { planAlerts } from '../domain/alerts';
+import { MINUTE_MS } from '../domain/localTime';
 import { listLiveRecords } from '../domain/records';
 import { formatAlertBody } from '../i18n/alertText';
 import { subscribeToFields } from '../store/subscribeToFields';
@@ -56,6 +57,12 @@ export function createNotificationService({ services, stores }) {
     task.scheduleRun();
   }
 
+  /** Waits a minute past the last alert, because a run cancels one that is due but undelivered. */
+  function renewExhaustedPlan() {
+    const lastItem = stores.notifications.getState().plannedItems.at(-1);
+    if (lastItem !== undefined && lastItem.fireAt + MINUTE_MS <= clock.getNow()) task.scheduleRun();
+  }
+
   function startService() {
     task.scheduleRun();
     return combineCleanups([
@@ -63,6 +70,7 @@ export function createNotificationService({ services, stores }) {
       stores.translator.subscribe(task.scheduleRun),
       subscribeToFields(stores.settings, ['defaultReminderTime'], task.scheduleRun),
       subscribeToFields(stores.device, ['timeZone'], task.scheduleRun),
+      subscribeToFields(stores.device, ['now'], renewExhaustedPlan),
       system.addForegroundListener(task.scheduleRun),
       task.cancelScheduledRun,
     ]);

@@ -102,6 +102,31 @@ describe('alerts are rescheduled after', () => {
   });
 });
 
+describe('while the app stays open', () => {
+  const DAILY = { date: '2027-01-10', repeat: 'custom', intervalN: 1, intervalUnit: 'day' };
+
+  async function runMinuteTickAt(localTime) {
+    jest.setSystemTime(parseLocalTime(localTime) - 59_000);
+    await jest.advanceTimersByTimeAsync(61_000);
+  }
+
+  test('the next alerts are scheduled after the 60th has fired', async () => {
+    const { notifier } = await startWithEvent(DAILY);
+
+    await runMinuteTickAt('2027-03-10 09:01');
+
+    expect(notifier.scheduledItems[0].fireAt).toBe(parseLocalTime('2027-03-11 09:00'));
+  });
+
+  test('the 60th alert is not cancelled in the minute of its delivery', async () => {
+    const { notifier } = await startWithEvent(DAILY);
+
+    await runMinuteTickAt('2027-03-10 09:00');
+
+    expect(notifier.scheduledItems.at(-1).fireAt).toBe(parseLocalTime('2027-03-10 09:00'));
+  });
+});
+
 test("opening the app again never repeats today's alert", async () => {
   const { notifier, system } = await startWithEvent({ date: '2000-01-09', repeat: 'yearly' });
 
