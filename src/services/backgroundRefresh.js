@@ -1,10 +1,19 @@
-/** Tops up the alerts, rewrites the widget snapshot and syncs. Resolves to whether it succeeded. */
+/**
+ * Reschedules the alerts, rewrites the widget snapshot and syncs. Once the data is loaded, a failed
+ * step does not prevent the others. Resolves to whether no step was rejected.
+ */
 export async function runBackgroundRefresh(runtime) {
   const { loadData, notifications, services, stores, sync, widgets } = runtime;
+  let hasFailed = false;
+
+  function handleError(error) {
+    hasFailed = true;
+    services.logger.logError(error);
+  }
 
   async function updateAlertsAndWidgets() {
-    await notifications.rescheduleNotifications();
-    await widgets.updateWidgets();
+    await notifications.rescheduleNotifications().catch(handleError);
+    await widgets.updateWidgets().catch(handleError);
   }
 
   try {
@@ -16,9 +25,8 @@ export async function runBackgroundRefresh(runtime) {
     const { records } = stores.events.getState();
     await sync.syncNow();
     if (stores.events.getState().records !== records) await updateAlertsAndWidgets();
-    return true;
   } catch (error) {
-    services.logger.logError(error);
-    return false;
+    handleError(error);
   }
+  return !hasFailed;
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { createStores } from '../store/createStores';
 import { combineCleanups } from './combineCleanups';
 import { createDeviceMonitor } from './deviceMonitor';
@@ -15,9 +17,9 @@ export function createRuntime(services) {
   const reload = createReloadService(dependencies);
   const sync = createSyncService(dependencies);
   const widgets = createWidgetService(dependencies);
+  const enqueueLoad = pLimit(1);
 
-  /** Reads storage unless it has been read. Rejects on failure, and can then be called again. */
-  async function loadData() {
+  async function loadStores() {
     if (stores.startup.getState().status === 'ready') return;
     try {
       await stores.settings.getState().loadSettings();
@@ -27,6 +29,14 @@ export function createRuntime(services) {
       stores.startup.setState({ status: 'failed' });
       throw error;
     }
+  }
+
+  /**
+   * Reads storage once, even if a launch and a background refresh overlap. Rejects on failure, and
+   * can then be called again.
+   */
+  function loadData() {
+    return enqueueLoad(loadStores);
   }
 
   /** Call after `loadData`, since empty stores would cancel every alert. Returns the stop function. */

@@ -1,7 +1,7 @@
 import { runBackgroundRefresh } from '../../src/services/backgroundRefresh';
 import { createRuntime } from '../../src/services/runtime';
 import { createFakeServices } from '../fakes/services';
-import { startSyncedDevices } from '../support/syncDevices';
+import { listTitles, startSyncedDevices } from '../support/syncDevices';
 import { parseLocalTime } from '../support/time';
 
 const DAILY_EVENT = {
@@ -39,6 +39,45 @@ test('a refresh schedules the alerts of an event from another device', async () 
   await runBackgroundRefresh(createRuntime(services));
 
   expect(services.notifier.scheduledItems).toHaveLength(60);
+});
+
+describe('after a failure to schedule the alerts', () => {
+  function createFailingRuntime(config) {
+    const services = createFakeServices(config);
+    jest.spyOn(services.notifier, 'scheduleNotifications').mockRejectedValue(new Error('Failed'));
+    return createRuntime(services);
+  }
+
+  test('the widgets are still updated', async () => {
+    const runtime = createFailingRuntime({ events: [{ title: 'Sam' }] });
+
+    await runBackgroundRefresh(runtime);
+
+    expect(runtime.services.widgetStorage.snapshotJson).toContain('Sam');
+  });
+
+  test('sync still runs', async () => {
+    const { account: iCloudAccount } = await startSyncedDevices();
+    const runtime = createFailingRuntime({ iCloudAccount, settings: { syncEnabled: true } });
+
+    await runBackgroundRefresh(runtime);
+
+    expect(listTitles(runtime)).toEqual(['Sam']);
+  });
+
+  test('the refresh resolves to false', async () => {
+    expect(await runBackgroundRefresh(createFailingRuntime())).toBe(false);
+  });
+});
+
+test('a refresh during the launch does not load the events a second time', async () => {
+  const runtime = createRuntime(createFakeServices({ events: [DAILY_EVENT] }));
+  const handleEventsChange = jest.fn();
+  runtime.stores.events.subscribe(handleEventsChange);
+
+  await Promise.all([runtime.loadData(), runBackgroundRefresh(runtime)]);
+
+  expect(handleEventsChange).toHaveBeenCalledTimes(1);
 });
 
 test('a failed load keeps the pending alerts', async () => {
