@@ -18,6 +18,10 @@ export function hasSameOffset(first, second) {
   return getOffsetHours(first) === getOffsetHours(second);
 }
 
+export function includesOffset(reminders, reminder) {
+  return reminders.some((candidate) => hasSameOffset(candidate, reminder));
+}
+
 function compareReminders(first, second) {
   return getOffsetHours(first) - getOffsetHours(second) || (first.id < second.id ? -1 : 1);
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '../domain/AppError';
 import { MAX_EVENT_COUNT } from '../domain/limits';
+import { rebaseInput } from '../domain/rebaseInput';
 import { createRecord, editRecord, listLiveRecords, setRecordDeleted } from '../domain/records';
 import { recordSchema } from '../domain/schemas';
 import { encodeValue, readValues } from './storageFormat';
@@ -119,8 +120,12 @@ export function createEventStore({ storage, clock, idGenerator }) {
           return writeRecords(inputs, (input) => createRecord(input, context), onProgress);
         }),
 
-      editEvent: (eventId, input) =>
-        updateRecord(eventId, (record, context) => editRecord(record, input, context)),
+      /** With `initialInput`, stores only what differs from it and keeps concurrent changes. */
+      editEvent: (eventId, input, initialInput) =>
+        updateRecord(eventId, (record, context) => {
+          const rebasedInput = initialInput ? rebaseInput(input, initialInput, record) : input;
+          return editRecord(record, rebasedInput, context);
+        }),
 
       deleteEvent: (eventId) =>
         updateRecord(eventId, (record, context) => setRecordDeleted(record, true, context)),
