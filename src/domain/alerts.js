@@ -1,7 +1,7 @@
 import { addDays } from './calendarDate';
 import { MAX_ALERT_COUNT } from './limits';
 import { getLocalDate, HOUR_MS, toTimestamp } from './localTime';
-import { findOccurrenceDate } from './occurrences';
+import { findFollowingDate, findOccurrenceDate } from './occurrences';
 import { getActiveReminders, getOffsetDays } from './reminders';
 
 function getFireTime(event, reminder, date, defaultTime) {
@@ -18,7 +18,7 @@ export function findNextAlert({ event, reminder }, defaultTime, now) {
   while (date !== null) {
     const fireAt = getFireTime(event, reminder, date, defaultTime);
     if (fireAt > now) return { event, reminder, date, fireAt };
-    date = findOccurrenceDate(event, addDays(date, 1));
+    date = findFollowingDate(event, date);
   }
   return null;
 }

@@ -5,6 +5,7 @@
 import * as v from 'valibot';
 
 import { AppError } from './AppError';
+import { listLiveGiftIdeas } from './giftIdeas';
 import { MAX_EVENT_COUNT, MAX_GIFT_IDEA_COUNT, MAX_REMINDER_COUNT, MAX_YEAR } from './limits';
 import { listRows } from './records';
 import { getActiveReminders } from './reminders';
@@ -55,8 +56,9 @@ function assertEventCount(eventCount) {
   }
 }
 
-export function assertGiftIdeaCount({ event, giftIdeas }) {
-  const giftIdeaCount = giftIdeas.filter((row) => !row.deleted).length;
+export function assertGiftIdeaCount(record) {
+  const { event } = record;
+  const giftIdeaCount = listLiveGiftIdeas(record).length;
   if (giftIdeaCount > MAX_GIFT_IDEA_COUNT) {
     throw new AppError(
       `giftIdeaCount ${giftIdeaCount} of event id "${event.id}" exceeds ${MAX_GIFT_IDEA_COUNT}`,
@@ -70,7 +72,7 @@ export function toBackupRecord(record) {
   return {
     event: record.event,
     reminders: getActiveReminders(record),
-    giftIdeas: record.giftIdeas.filter((row) => !row.deleted),
+    giftIdeas: listLiveGiftIdeas(record),
   };
 }
 

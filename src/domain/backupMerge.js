@@ -1,11 +1,10 @@
 /** Merges the records of a backup into the local ones, by the rules in docs/backup.md. */
 import { assertGiftIdeaCount } from './backupFile';
-import { MAX_REMINDER_COUNT } from './limits';
-import { applyLocalChanges, listRows, updateRow } from './records';
+import { MAX_ID_LENGTH, MAX_REMINDER_COUNT } from './limits';
+import { applyLocalChanges, indexById, markRecordUnsent, updateRow } from './records';
 import { getActiveReminders, hasSameOffset } from './reminders';
 
 const COPY_ID_PREFIX = 'copy-';
-const MAX_ID_LENGTH = 64;
 
 /** The event's fields, grouped as the preview names them. */
 const FIELDS_BY_PART = {
@@ -50,23 +49,23 @@ function mergeRow(localRow, backupRow, now) {
 }
 
 function mergeChildRows(localRows, backupRows, now) {
-  const rowsById = new Map(localRows.map((row) => [row.id, row]));
+  const rowsById = indexById(localRows);
   for (const row of backupRows) rowsById.set(row.id, mergeRow(rowsById.get(row.id), row, now));
   return [...rowsById.values()];
 }
 
 /**
  * Returns the backup's reminders that the merged `event` lacks, as many as fit the limit. Removing
- * a reminder from a live event is an edit, so a removal that is newer than the backup row stands.
+ * a reminder from a live event is an edit, so a removal that is newer than the backup row is kept.
  */
 function selectMissingReminders(localRecord, backupReminders, event) {
-  const isSuperseded = (reminder) =>
-    localRecord.reminders
-      .filter((row) => hasSameOffset(row, reminder))
-      .some(
-        (row) =>
-          !row.deleted || (!localRecord.event.deleted && row.updatedAt >= reminder.updatedAt),
-      );
+  function isSuperseded(reminder) {
+    const localRows = localRecord.reminders.filter((row) => hasSameOffset(row, reminder));
+    if (localRows.some((row) => !row.deleted)) return true;
+    const wasRemovedLater = localRows.some((row) => row.updatedAt >= reminder.updatedAt);
+    return wasRemovedLater && !localRecord.event.deleted;
+  }
+
   const activeCount = getActiveReminders({ event, reminders: localRecord.reminders }).length;
   const reminders = backupReminders.filter((reminder) => !isSuperseded(reminder));
   return getActiveReminders({ event, reminders }).slice(0, MAX_REMINDER_COUNT - activeCount);
@@ -93,10 +92,7 @@ function listChangedParts(localRecord, mergedRows) {
 }
 
 function planChange(localRecord, backupRecord, now) {
-  if (localRecord === undefined) {
-    const unsentIds = listRows(backupRecord).map((row) => row.id);
-    return { kind: 'added', record: { ...backupRecord, unsentIds } };
-  }
+  if (localRecord === undefined) return { kind: 'added', record: markRecordUnsent(backupRecord) };
 
   const mergedRows = mergeBackupRows(localRecord, backupRecord, now);
   const changedParts = listChangedParts(localRecord, mergedRows);

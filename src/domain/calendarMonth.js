@@ -2,6 +2,7 @@
 import { addMonths, getMonthLength, joinDate, splitDate, toDayjs } from './calendarDate';
 import { MAX_YEAR, MIN_YEAR } from './limits';
 import { listOccurrenceDates } from './occurrences';
+import { compareByTitle, compareStrings } from './ordering';
 
 const WEEK_LENGTH = 7;
 export const MAX_DOT_COUNT = 3;
@@ -40,23 +41,22 @@ export function listMonthWeeks(monthStart, firstWeekday) {
 
 /** Orders the events of one day: all-day ones first, then by time, title and id. */
 function compareDayEvents(first, second) {
-  if (first.time !== second.time) return (first.time ?? '') < (second.time ?? '') ? -1 : 1;
-  if (first.title !== second.title) return first.title < second.title ? -1 : 1;
-  return first.id < second.id ? -1 : 1;
+  return compareStrings(first.time ?? '', second.time ?? '') || compareByTitle(first, second);
 }
 
 /** Maps every date of the month, in order, to the sorted `events` that occur on it. */
 export function groupEventsByDate(events, monthStart) {
   const dates = listMonthDates(monthStart);
   const monthEnd = dates.at(-1);
-  const eventsByDate = new Map(dates.map((date) => [date, []]));
+  const monthEvents = events
+    .map((event) => ({ event, occurrenceDates: listOccurrenceDates(event, monthStart, monthEnd) }))
+    .filter(({ occurrenceDates }) => occurrenceDates.length > 0)
+    .sort((first, second) => compareDayEvents(first.event, second.event));
 
-  for (const event of events) {
-    for (const date of listOccurrenceDates(event, monthStart, monthEnd)) {
-      eventsByDate.get(date).push(event);
-    }
+  const eventsByDate = new Map(dates.map((date) => [date, []]));
+  for (const { event, occurrenceDates } of monthEvents) {
+    for (const date of occurrenceDates) eventsByDate.get(date).push(event);
   }
-  for (const dayEvents of eventsByDate.values()) dayEvents.sort(compareDayEvents);
   return eventsByDate;
 }
 

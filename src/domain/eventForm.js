@@ -8,6 +8,7 @@ import {
   getActiveReminders,
   getOffsetHours,
   hasSameOffset,
+  includesOffset,
   PRESET_REMINDER_KINDS,
 } from './reminders';
 import { findInvalidFields, reminderDaysSchema } from './schemas';
@@ -93,7 +94,7 @@ export function setFormTime(form, time) {
 }
 
 export function hasReminder(form, reminder) {
-  return form.reminders.some((selected) => hasSameOffset(selected, reminder));
+  return includesOffset(form.reminders, reminder);
 }
 
 export function toggleReminder(form, reminder) {

@@ -1,4 +1,4 @@
-import { foldText } from './text';
+import { createQueryMatcher, foldText } from './text';
 
 /**
  * Returns `filterOccurrences(occurrences, { query, category })`, which keeps the occurrences whose
@@ -14,11 +14,11 @@ export function createOccurrenceFilter() {
   }
 
   return function filterOccurrences(occurrences, { query, category }) {
-    const words = foldText(query).split(' ').filter(Boolean);
+    const matchesQuery = createQueryMatcher(query);
     return occurrences.filter(
       ({ event }) =>
         (category === null || event.category === category) &&
-        words.every((word) => getFoldedTitle(event).includes(word)),
+        (query === '' || matchesQuery(getFoldedTitle(event))),
     );
   };
 }

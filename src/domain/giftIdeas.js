@@ -3,12 +3,17 @@ import * as v from 'valibot';
 
 import { AppError } from './AppError';
 import { MAX_GIFT_IDEA_COUNT, MAX_GIFT_IDEA_LENGTH } from './limits';
+import { compareStrings } from './ordering';
 import { applyLocalChanges, createRow, updateRow } from './records';
 import { giftIdeaTextSchema } from './schemas';
 
+export function listLiveGiftIdeas({ giftIdeas }) {
+  return giftIdeas.filter((row) => !row.deleted);
+}
+
 /** Newest first. The id breaks ties, so that every device shows the same order. */
 export function compareGiftIdeas(first, second) {
-  return second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
+  return second.createdAt - first.createdAt || compareStrings(first.id, second.id);
 }
 
 /** Returns the `AppError` that prevents storing `text`, or null. */
@@ -23,7 +28,7 @@ export function findTextError(text) {
 
 /** Returns the `AppError` that prevents adding a gift idea to `record`, or null. */
 export function findCapacityError(record) {
-  const giftIdeaCount = record.giftIdeas.filter((row) => !row.deleted).length;
+  const giftIdeaCount = listLiveGiftIdeas(record).length;
   if (giftIdeaCount < MAX_GIFT_IDEA_COUNT) return null;
   return new AppError(
     `giftIdeaCount ${giftIdeaCount} has reached ${MAX_GIFT_IDEA_COUNT}`,

@@ -1,8 +1,8 @@
 /**
  * Merges iCloud's copy of a record into the local one. `remoteRows` is that copy:
- * `{ event, reminders, giftIdeas }`. Only an unsent row can prevail over it.
+ * `{ event, reminders, giftIdeas }`. Only an unsent row can override it.
  */
-import { listRows } from './records';
+import { indexById, isRowUnsent, listRows } from './records';
 
 function isSameRow(first, second) {
   return Object.keys(first).every((field) => first[field] === second[field]);
@@ -17,10 +17,6 @@ function isNewerRow(row, otherRow) {
   if (row.updatedAt !== otherRow.updatedAt) return row.updatedAt > otherRow.updatedAt;
   if (row.deleted !== otherRow.deleted) return otherRow.deleted;
   return !isSameRow(row, otherRow) && serializeRow(row) > serializeRow(otherRow);
-}
-
-function indexRows(rows) {
-  return new Map(rows.map((row) => [row.id, row]));
 }
 
 function isSameRecord(first, second) {
@@ -40,35 +36,23 @@ function isSameRecord(first, second) {
 export function mergeRecord(localRecord, remoteRows) {
   if (localRecord === undefined) return { ...remoteRows, unsentIds: [] };
 
-  const remoteRowsById = indexRows(listRows(remoteRows));
-  const winningRows = indexRows(
+  const remoteRowsById = indexById(listRows(remoteRows));
+  const newerRowsById = indexById(
     listRows(localRecord)
-      .filter((row) => localRecord.unsentIds.includes(row.id))
+      .filter((row) => isRowUnsent(localRecord, row))
       .filter((row) => !remoteRowsById.has(row.id) || isNewerRow(row, remoteRowsById.get(row.id))),
   );
-  const selectRow = (remoteRow) => winningRows.get(remoteRow.id) ?? remoteRow;
+  const selectRow = (remoteRow) => newerRowsById.get(remoteRow.id) ?? remoteRow;
   const mergeChildRows = (field) => [
     ...remoteRows[field].map(selectRow),
-    ...localRecord[field].filter(({ id }) => winningRows.has(id) && !remoteRowsById.has(id)),
+    ...localRecord[field].filter(({ id }) => newerRowsById.has(id) && !remoteRowsById.has(id)),
   ];
 
   const mergedRecord = {
     event: selectRow(remoteRows.event),
     reminders: mergeChildRows('reminders'),
     giftIdeas: mergeChildRows('giftIdeas'),
-    unsentIds: [...winningRows.keys()],
+    unsentIds: [...newerRowsById.keys()],
   };
   return isSameRecord(localRecord, mergedRecord) ? localRecord : mergedRecord;
-}
-
-export function hasUnsentRows(record) {
-  return record.unsentIds.length > 0;
-}
-
-export function isEventUnsent(record) {
-  return record.unsentIds.includes(record.event.id);
-}
-
-export function markRecordUnsent(record) {
-  return { ...record, unsentIds: listRows(record).map((row) => row.id) };
 }

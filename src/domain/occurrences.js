@@ -1,5 +1,6 @@
 import { addDays, addMonths, countDays, countMonthBoundaries } from './calendarDate';
 import { getLocalDate, MINUTE_MS, toTimestamp } from './localTime';
+import { compareByTitle } from './ordering';
 
 const DAYS = { addUnits: addDays, countUnits: countDays };
 const MONTHS = { addUnits: addMonths, countUnits: countMonthBoundaries };
@@ -25,13 +26,21 @@ export function findOccurrenceDate(event, startDate) {
   return date >= startDate ? date : unit.addUnits(event.date, (periodCount + 1) * length);
 }
 
+/** Returns the date of the occurrence after the one on `occurrenceDate`, or null if there is none. */
+export function findFollowingDate(event, occurrenceDate) {
+  if (event.repeat === 'once') return null;
+
+  const { unit, length } = getPeriod(event);
+  return unit.addUnits(event.date, unit.countUnits(event.date, occurrenceDate) + length);
+}
+
 /** Returns the dates of all occurrences from `startDate` to `endDate`, both inclusive. */
 export function listOccurrenceDates(event, startDate, endDate) {
   const dates = [];
   let date = findOccurrenceDate(event, startDate);
   while (date !== null && date <= endDate) {
     dates.push(date);
-    date = findOccurrenceDate(event, addDays(date, 1));
+    date = findFollowingDate(event, date);
   }
   return dates;
 }
@@ -56,7 +65,7 @@ export function findNextOccurrence(event, now) {
   while (date !== null) {
     const occurrence = createOccurrence(event, date);
     if (!hasPassed(occurrence, now)) return occurrence;
-    date = findOccurrenceDate(event, addDays(date, 1));
+    date = findFollowingDate(event, date);
   }
   return null;
 }
@@ -66,11 +75,6 @@ export function getCurrentOccurrence(event, now) {
   return findNextOccurrence(event, now) ?? createOccurrence(event, event.date);
 }
 
-/** Orders by start, then by title and id, so that the order is the same on every device. */
 export function compareOccurrences(first, second) {
-  if (first.startAt !== second.startAt) return first.startAt - second.startAt;
-  if (first.event.title !== second.event.title) {
-    return first.event.title < second.event.title ? -1 : 1;
-  }
-  return first.event.id < second.event.id ? -1 : 1;
+  return first.startAt - second.startAt || compareByTitle(first.event, second.event);
 }

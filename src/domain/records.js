@@ -6,7 +6,9 @@
  */
 import * as v from 'valibot';
 
-import { DEFAULT_REMINDER, hasSameOffset } from './reminders';
+import { AppError } from './AppError';
+import { MAX_EVENT_COUNT } from './limits';
+import { DEFAULT_REMINDER, includesOffset } from './reminders';
 import { eventInputSchema } from './schemas';
 
 /** Returns an event input with defaults for everything but `title` and `date`. */
@@ -29,9 +31,39 @@ export function listRows({ event, reminders, giftIdeas }) {
   return [event, ...reminders, ...giftIdeas];
 }
 
+export function indexById(rows) {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
 /** Returns the values of the `records` map whose event is not deleted. */
 export function listLiveRecords(records) {
   return [...records.values()].filter((record) => !record.event.deleted);
+}
+
+export function listLiveEvents(records) {
+  return listLiveRecords(records).map(({ event }) => event);
+}
+
+/** Throws an `AppError` if `addedCount` more events would exceed `MAX_EVENT_COUNT`. */
+export function assertEventCapacity(records, addedCount) {
+  const eventCount = listLiveRecords(records).length + addedCount;
+  if (eventCount > MAX_EVENT_COUNT) {
+    throw new AppError(`eventCount ${eventCount} exceeds ${MAX_EVENT_COUNT}`, 'errors.eventLimit', {
+      limit: MAX_EVENT_COUNT,
+    });
+  }
+}
+
+export function hasUnsentRows(record) {
+  return record.unsentIds.length > 0;
+}
+
+export function isRowUnsent(record, row) {
+  return record.unsentIds.includes(row.id);
+}
+
+export function markRecordUnsent(record) {
+  return { ...record, unsentIds: listRows(record).map((row) => row.id) };
 }
 
 export function createRow(fields, { now, createId }) {
@@ -62,22 +94,20 @@ export function applyLocalChanges(record, changes) {
 export function createRecord(input, context) {
   const { reminders, ...fields } = v.parse(eventInputSchema, input);
   const event = createRow({ ...fields, createdAt: context.now }, context);
-  const rows = {
+  return markRecordUnsent({
     event,
     reminders: reminders.map((reminder) => createRow({ ...reminder, eventId: event.id }, context)),
     giftIdeas: [],
-  };
-  return { ...rows, unsentIds: listRows(rows).map((row) => row.id) };
+  });
 }
 
 function replaceReminders(record, selectedReminders, context) {
   const existingRows = record.reminders.map((row) =>
-    selectedReminders.some((reminder) => hasSameOffset(reminder, row))
-      ? row
-      : updateRow(row, { deleted: true }, context.now),
+    includesOffset(selectedReminders, row) ? row : updateRow(row, { deleted: true }, context.now),
   );
+  const liveRows = existingRows.filter((row) => !row.deleted);
   const addedRows = selectedReminders
-    .filter((reminder) => !existingRows.some((row) => !row.deleted && hasSameOffset(reminder, row)))
+    .filter((reminder) => !includesOffset(liveRows, reminder))
     .map((reminder) => createRow({ ...reminder, eventId: record.event.id }, context));
   return [...existingRows, ...addedRows];
 }

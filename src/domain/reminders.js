@@ -1,4 +1,5 @@
 import { MAX_REMINDER_COUNT } from './limits';
+import { compareStrings } from './ordering';
 
 export const PRESET_REMINDER_KINDS = ['sameDay', 'hourBefore', 'dayBefore', 'weekBefore'];
 export const DEFAULT_REMINDER = { kind: 'sameDay', days: null };
@@ -23,7 +24,7 @@ export function includesOffset(reminders, reminder) {
 }
 
 function compareReminders(first, second) {
-  return getOffsetHours(first) - getOffsetHours(second) || (first.id < second.id ? -1 : 1);
+  return getOffsetHours(first) - getOffsetHours(second) || compareStrings(first.id, second.id);
 }
 
 /**

@@ -28,7 +28,7 @@ function createFieldCheck(field, otherField, isValid) {
   return v.forward(v.partialCheck([[field], [otherField]], isValid), [field]);
 }
 
-const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+const idSchema = v.pipe(v.string(), v.regex(/^[\w-]+$/), v.maxLength(limits.MAX_ID_LENGTH));
 const timestampSchema = v.pipe(v.number(), v.safeInteger());
 const timeSchema = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 const rowEntries = { id: idSchema, updatedAt: timestampSchema, deleted: v.boolean() };

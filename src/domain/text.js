@@ -50,3 +50,9 @@ export function foldText(text) {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Returns a predicate on results of `foldText`: whether the text has every word of `query`. */
+export function createQueryMatcher(query) {
+  const words = foldText(query).split(' ');
+  return (foldedText) => words.every((word) => foldedText.includes(word));
+}

@@ -1,6 +1,6 @@
 /** A tombstone is a row with `deleted: true`. */
 import { DAY_MS } from './calendarDate';
-import { applyLocalChanges, listRows } from './records';
+import { applyLocalChanges, isRowUnsent, listRows } from './records';
 
 const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;
 
@@ -23,11 +23,7 @@ export function purgeChildRows(record, isPurged) {
 export function listDeletions(record) {
   return listRows(record)
     .filter((row) => row.deleted)
-    .map(({ id, updatedAt }) => ({
-      id,
-      deletedAt: updatedAt,
-      isSent: !record.unsentIds.includes(id),
-    }));
+    .map((row) => ({ id: row.id, deletedAt: row.updatedAt, isSent: !isRowUnsent(record, row) }));
 }
 
 /**
@@ -44,12 +40,13 @@ export function applyPurgedDeletions(mergedRecord, localRecord, deletionsById) {
 
     const localRow = localRows.find(({ id }) => id === row.id);
     if (localRow === undefined) {
-      const hasReturned = !deletion.isSent && row.updatedAt < deletion.deletedAt;
-      return hasReturned ? { ...row, deleted: true, updatedAt: deletion.deletedAt } : row;
+      const isDeletionPending = !deletion.isSent && row.updatedAt < deletion.deletedAt;
+      return isDeletionPending ? { ...row, deleted: true, updatedAt: deletion.deletedAt } : row;
     }
     // A row restored from a backup keeps its old `updatedAt`, but supersedes its own deletion.
-    const isRestoreLost = !localRow.deleted && row.deleted && row.updatedAt <= deletion.deletedAt;
-    return isRestoreLost ? { ...localRow, updatedAt: row.updatedAt + 1 } : row;
+    const isRestoreOverwritten =
+      !localRow.deleted && row.deleted && row.updatedAt <= deletion.deletedAt;
+    return isRestoreOverwritten ? { ...localRow, updatedAt: row.updatedAt + 1 } : row;
   }
 
   return applyLocalChanges(mergedRecord, {

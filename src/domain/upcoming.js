@@ -15,8 +15,9 @@ export function createUpcomingRows(occurrences, today) {
   let previousMonthStart = null;
   for (const occurrence of others) {
     const monthStart = getMonthStart(occurrence.date);
-    if (monthStart !== previousMonthStart)
+    if (monthStart !== previousMonthStart) {
       rows.push({ type: 'month', key: monthStart, monthStart });
+    }
     rows.push({ type: 'card', key: occurrence.event.id, occurrence });
     previousMonthStart = monthStart;
   }

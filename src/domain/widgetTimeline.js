@@ -37,26 +37,26 @@ function createDayBuckets(firstDate) {
   const firstStartAt = toFloatingTimestamp(firstDate, '00:00');
   // The extra bucket holds the earliest occurrences after the last day.
   const buckets = Array.from({ length: DAY_COUNT + 1 }, () => []);
-  const listDay = (dayIndex) => buckets[dayIndex].sort(compareOccurrences);
+  const listDayOccurrences = (dayIndex) => buckets[dayIndex].sort(compareOccurrences);
 
   function addOccurrences(occurrences) {
     for (const occurrence of occurrences) {
       const dayIndex = Math.floor((occurrence.startAt - firstStartAt) / DAY_MS);
       buckets[Math.min(dayIndex, DAY_COUNT)].push(occurrence);
     }
-    buckets[DAY_COUNT] = listDay(DAY_COUNT).slice(0, ROW_COUNT);
+    buckets[DAY_COUNT] = listDayOccurrences(DAY_COUNT).slice(0, ROW_COUNT);
   }
 
   /** Returns the `ROW_COUNT` earliest occurrences after the day at `dayIndex`. */
   function listEarliestAfter(dayIndex) {
     const earliest = [];
     for (let index = dayIndex + 1; index <= DAY_COUNT && earliest.length < ROW_COUNT; index += 1) {
-      earliest.push(...listDay(index).slice(0, ROW_COUNT - earliest.length));
+      earliest.push(...listDayOccurrences(index).slice(0, ROW_COUNT - earliest.length));
     }
     return earliest;
   }
 
-  return { addOccurrences, listDay, listEarliestAfter };
+  return { addOccurrences, listDayOccurrences, listEarliestAfter };
 }
 
 /**
@@ -105,7 +105,7 @@ export function createWidgetTimeline(events, pinnedEventId, today) {
 
   for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex += 1) {
     const nextDate = addDays(date, 1);
-    const due = buckets.listDay(dayIndex);
+    const due = buckets.listDayOccurrences(dayIndex);
     const dueEvents = due.map(({ event }) => event);
     buckets.addOccurrences(listFirstOccurrences(dueEvents, nextDate));
 

@@ -1,12 +1,10 @@
 import { AppError } from '../domain/AppError';
 import { PREFERENCE_NAMES, serializeBackup } from '../domain/backupFile';
 import { planRecordChanges, resolveRecordIds } from '../domain/backupMerge';
-import { MAX_FILE_MEGABYTES } from '../domain/limits';
+import { MAX_FILE_BYTE_COUNT, MAX_FILE_MEGABYTES } from '../domain/limits';
 import { getLocalDate } from '../domain/localTime';
-import { listLiveRecords } from '../domain/records';
-import { assertEventCapacity } from '../store/events';
+import { assertEventCapacity, listLiveRecords } from '../domain/records';
 import { SETTING_KEY_PREFIX } from '../store/storageKeys';
-import { MAX_FILE_BYTE_COUNT } from './pickTextFile';
 
 /** Opens the share sheet with a backup file. Rejects if a restore would refuse that file. */
 export async function shareBackup({ services, stores }) {

@@ -76,5 +76,5 @@ export function createNotificationService({ services, stores }) {
     ]);
   }
 
-  return { startService, requestPermission, rescheduleNotifications: task.runNow };
+  return { startService, requestPermission, rescheduleNotifications: task.runTask };
 }

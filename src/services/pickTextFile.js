@@ -1,8 +1,6 @@
 import { AppError } from '../domain/AppError';
 import { decodeUtf8 } from '../domain/decodeUtf8';
-import { MAX_FILE_MEGABYTES } from '../domain/limits';
-
-export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
+import { MAX_FILE_BYTE_COUNT, MAX_FILE_MEGABYTES } from '../domain/limits';
 
 /**
  * Opens the system file picker. Resolves to `{ name, text }`, or to null if the user cancels.

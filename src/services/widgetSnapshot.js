@@ -37,7 +37,8 @@ function describeOccurrence(translator, occurrence, today) {
     start: formatFloatingTimestamp(startAt),
     dateText: formatOccurrenceDate(translator, occurrence, selectShortDateFormat(date, today)),
     compactDateText: formatOccurrenceDate(translator, occurrence, 'day'),
-    ageText: formatAge(translator, occurrence),
+    // A widget never shows an occurrence after its `date`, so the text is never in the past tense.
+    ageText: formatAge(translator, occurrence, date),
     isMilestone: getAge(occurrence)?.isMilestone ?? false,
   };
 }

@@ -1,4 +1,4 @@
-import { listLiveRecords } from '../domain/records';
+import { listLiveEvents } from '../domain/records';
 import { subscribeToFields } from '../store/subscribeToFields';
 import { combineCleanups } from './combineCleanups';
 import { createSerialTask } from './serialTask';
@@ -12,7 +12,7 @@ export function createWidgetService({ services, stores }) {
     if (!widgetStorage.isSupported) return;
 
     const snapshot = createWidgetSnapshot({
-      events: listLiveRecords(stores.events.getState().records).map(({ event }) => event),
+      events: listLiveEvents(stores.events.getState().records),
       pinnedEventId: stores.settings.getState().widgetEventId,
       translator: stores.translator.getState(),
       now: clock.getNow(),
@@ -38,5 +38,5 @@ export function createWidgetService({ services, stores }) {
     ]);
   }
 
-  return { startService, updateWidgets: task.runNow };
+  return { startService, updateWidgets: task.runTask };
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { compareOccurrences, getCurrentOccurrence, hasPassed } from '../domain/occurrences';
-import { listLiveRecords } from '../domain/records';
+import { listLiveEvents } from '../domain/records';
 
 /**
  * Derives one occurrence per live event: `upcoming`, nearest first, and `past`, newest first.
@@ -23,8 +23,8 @@ export function createAgendaStore({ events, device }) {
 
   function rebuildAgenda() {
     const { now } = device.getState();
-    const occurrences = listLiveRecords(events.getState().records)
-      .map(({ event }) => getCachedOccurrence(event, now))
+    const occurrences = listLiveEvents(events.getState().records)
+      .map((event) => getCachedOccurrence(event, now))
       .sort(compareOccurrences);
     store.setState({
       upcoming: occurrences.filter((occurrence) => !hasPassed(occurrence, now)),

@@ -1,25 +1,13 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { AppError } from '../domain/AppError';
-import { MAX_EVENT_COUNT } from '../domain/limits';
 import { rebaseInput } from '../domain/rebaseInput';
-import { createRecord, editRecord, listLiveRecords, setRecordDeleted } from '../domain/records';
+import { assertEventCapacity, createRecord, editRecord, setRecordDeleted } from '../domain/records';
 import { recordSchema } from '../domain/schemas';
 import { encodeValue, readValues } from './storageFormat';
 import { EVENT_KEY_PREFIX } from './storageKeys';
 
 const WRITE_BATCH_SIZE = 200;
-
-/** Throws if `addedCount` more events would exceed `MAX_EVENT_COUNT`. */
-export function assertEventCapacity(records, addedCount) {
-  const eventCount = listLiveRecords(records).length + addedCount;
-  if (eventCount > MAX_EVENT_COUNT) {
-    throw new AppError(`eventCount ${eventCount} exceeds ${MAX_EVENT_COUNT}`, 'errors.eventLimit', {
-      limit: MAX_EVENT_COUNT,
-    });
-  }
-}
 
 /**
  * `records` maps each event id to its record, tombstones included. `unreadableIds` holds the ids

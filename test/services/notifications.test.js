@@ -145,8 +145,31 @@ test('a run does not start until the previous one has ended', async () => {
   expect(notifier.scheduleNotifications).toHaveBeenCalledTimes(1);
 });
 
-test('launching never asks for permission', async () => {
-  const { notifier } = await startWithEvent({}, { permissions: { notifications: 'undetermined' } });
+describe('with undetermined permission', () => {
+  const config = { permissions: { notifications: 'undetermined' } };
 
-  expect(notifier.promptCount).toBe(0);
+  test('launching never shows the prompt', async () => {
+    const { notifier } = await startWithEvent({}, config);
+
+    expect(notifier.promptCount).toBe(0);
+  });
+
+  test.each([
+    ['granted', 1],
+    ['denied', 0],
+  ])('the answer %s gives an alert count of %i', async (promptAnswer, expectedCount) => {
+    const { notifier, notifications } = await startWithEvent({}, config);
+    notifier.promptAnswer = promptAnswer;
+
+    await notifications.requestPermission();
+    await flushTasks();
+
+    expect(notifier.scheduledItems).toHaveLength(expectedCount);
+  });
+});
+
+test("the Android channel is named in the app's language", async () => {
+  const { notifier } = await startWithEvent({}, { settings: { language: 'ar' } });
+
+  expect(notifier.channelName).toBe('التذكيرات');
 });

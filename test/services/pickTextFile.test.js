@@ -1,4 +1,5 @@
-import { MAX_FILE_BYTE_COUNT, pickTextFile } from '../../src/services/pickTextFile';
+import { MAX_FILE_BYTE_COUNT } from '../../src/domain/limits';
+import { pickTextFile } from '../../src/services/pickTextFile';
 import { createFakeServices } from '../fakes/services';
 
 function createServices(content) {

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../../src/domain/localTime';
 import { createEventInput } from '../../src/domain/records';
+import { eraseAllData } from '../../src/services/eraseData';
 import { createRuntime } from '../../src/services/runtime';
 import { createFakeServices } from '../fakes/services';
 import { readCurrentWidgets } from '../support/readWidgets';
@@ -60,18 +61,16 @@ test('a change of language reaches the widgets', async () => {
   expect(readCurrentWidgets(services).message).toBe('أضف مناسبة في التطبيق');
 });
 
-test('erasing the stores leaves the snapshot of a new installation', async () => {
+test('erasing all data leaves the snapshot of a new installation', async () => {
   const newInstallation = await startRuntime();
-  const { services, stores } = await startRuntime({
+  const runtime = await startRuntime({
     events,
     settings: { widgetEventId: 'trip', language: 'ckb' },
   });
 
-  await stores.events.getState().eraseEvents();
-  await stores.settings.getState().eraseSettings();
-  await flushTasks();
+  await eraseAllData(runtime, { includesICloud: false });
 
-  expect(parseSnapshot(services)).toEqual(parseSnapshot(newInstallation.services));
+  expect(parseSnapshot(runtime.services)).toEqual(parseSnapshot(newInstallation.services));
 });
 
 test('a return to the foreground hours later on the same day reloads nothing', async () => {

@@ -55,15 +55,15 @@ test('adding past the event limit is refused before any write', async () => {
 
 describe.each([
   ['corrupt', '{"version":1,"da'],
-  ['invalid', JSON.stringify({ version: 1, data: createTestRecord({ id: 'odd', date: 'soon' }) })],
-  ['from a newer version', JSON.stringify({ version: 2, data: createTestRecord({ id: 'odd' }) })],
+  ['invalid', JSON.stringify({ version: 1, data: createTestRecord({ id: 'lana', date: 'soon' }) })],
+  ['from a newer version', JSON.stringify({ version: 2, data: createTestRecord({ id: 'lana' }) })],
 ])('a stored value that is %s', (_, value) => {
-  const config = { events: [{ id: 'sam' }], storageEntries: [['event/odd', value]] };
+  const config = { events: [{ id: 'sam' }], storageEntries: [['event/lana', value]] };
 
   test('is reported as unreadable', async () => {
     const { unreadableIds } = await loadStore(config);
 
-    expect([...unreadableIds]).toEqual(['odd']);
+    expect([...unreadableIds]).toEqual(['lana']);
   });
 
   test('does not hide the other events', async () => {
@@ -75,9 +75,9 @@ describe.each([
   test('is never overwritten', async () => {
     const { updateRecords, storage } = await loadStore(config);
 
-    await expect(updateRecords(() => [createTestRecord({ id: 'odd' })])).rejects.toThrow(
+    await expect(updateRecords(() => [createTestRecord({ id: 'lana' })])).rejects.toThrow(
       'unreadable',
     );
-    expect(storage.items.get('event/odd')).toBe(value);
+    expect(storage.items.get('event/lana')).toBe(value);
   });
 });

@@ -3,7 +3,8 @@
  * stores alone, and syncs only on a `sync` command, so a history is cheap and reproducible.
  */
 import { DAY_MS } from '../../src/domain/calendarDate';
-import { applyLocalChanges, createEventInput, createRow, listRows } from '../../src/domain/records';
+import { addGiftIdea } from '../../src/domain/giftIdeas';
+import { createEventInput, isRowUnsent, listRows } from '../../src/domain/records';
 import { SyncError } from '../../src/domain/SyncError';
 import { createSyncService } from '../../src/services/sync/syncService';
 import { createEventStore } from '../../src/store/events';
@@ -25,7 +26,7 @@ export function listDeviceRows(device) {
 
 export function listUnsentRows(device) {
   return listRecords(device).flatMap((record) =>
-    listRows(record).filter((row) => record.unsentIds.includes(row.id)),
+    listRows(record).filter((row) => isRowUnsent(record, row)),
   );
 }
 
@@ -55,10 +56,8 @@ export const ACTIONS = {
   async addGiftIdea(device, value) {
     const eventId = selectItem(listRecords(device), value)?.event.id;
     if (eventId === undefined) return;
-    await device.stores.events.getState().updateRecord(eventId, (record, context) => {
-      const row = createRow({ eventId, text: 'New', bought: false, createdAt: 0 }, context);
-      return applyLocalChanges(record, { giftIdeas: [...record.giftIdeas, row] });
-    });
+    const { updateRecord } = device.stores.events.getState();
+    await updateRecord(eventId, (record, context) => addGiftIdea(record, 'New', context));
   },
   editEvent: (device, value) =>
     changeRow(device, value, (row) => 'title' in row && !row.deleted, { title: `${value}` }),

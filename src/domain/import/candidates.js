@@ -4,8 +4,8 @@
  * imported, with the offending `value` and its `rowNumber` where there is one.
  */
 import { joinDate, splitDate } from '../calendarDate';
-import { createEventInput, listLiveRecords } from '../records';
-import { foldText } from '../text';
+import { createEventInput, listLiveEvents } from '../records';
+import { createQueryMatcher, foldText } from '../text';
 import { isExistingDay } from './dateText';
 
 /** Returns `text` on one line, without control characters. */
@@ -77,7 +77,7 @@ export function findAddedIds(candidates, records) {
   const birthdayKeys = new Set();
   const yearlyKeys = new Set();
   const exactKeys = new Set();
-  for (const { event } of listLiveRecords(records)) {
+  for (const event of listLiveEvents(records)) {
     const foldedTitle = foldText(event.title);
     contactIds.add(event.contactId);
     exactKeys.add(getExactKey(foldedTitle, event));
@@ -98,6 +98,6 @@ export function findAddedIds(candidates, records) {
 }
 
 export function searchCandidates(candidates, query) {
-  const terms = foldText(query).split(' ');
-  return candidates.filter(({ foldedTitle }) => terms.every((term) => foldedTitle.includes(term)));
+  const matchesQuery = createQueryMatcher(query);
+  return candidates.filter(({ foldedTitle }) => matchesQuery(foldedTitle));
 }

@@ -1,5 +1,6 @@
 import { splitDate } from '../calendarDate';
 import { MAX_TITLE_LENGTH, MIN_YEAR } from '../limits';
+import { compareStrings } from '../ordering';
 import { isWithinLength } from '../text';
 import { createBaseDate, createCandidate, createPreview, normalizeTitle } from './candidates';
 import { isExistingDay, parseDateText, resolveDate } from './dateText';
@@ -49,6 +50,6 @@ export function createContactPreview(contacts, today) {
       .filter((contact) => contact.birthday || contact.hasNonGregorianBirthday)
       .map((contact) => readContact(contact, today)),
   );
-  preview.candidates.sort((first, second) => (first.foldedTitle < second.foldedTitle ? -1 : 1));
+  preview.candidates.sort((first, second) => compareStrings(first.foldedTitle, second.foldedTitle));
   return preview;
 }

@@ -62,13 +62,9 @@ function readDate(entry, dateOrder, today) {
   const parts = readDateParts(entry, dateOrder);
   const hasYear = parts.year !== null;
   const date = createBaseDate(parts, today);
-  return {
-    date,
-    year: parts.year,
-    hasYear,
-    isOrigin: !hasYear || date <= today,
-    isOverYearAhead: date > addMonths(today, 12),
-  };
+  const isOrigin = !hasYear || date <= today;
+  const isOverYearAhead = !isOrigin && date > addMonths(today, 12);
+  return { date, year: parts.year, hasYear, isOrigin, isOverYearAhead };
 }
 
 function readTime({ fields, parsedDate }) {

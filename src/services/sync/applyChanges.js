@@ -1,4 +1,5 @@
-import { isEventUnsent, mergeRecord } from '../../domain/merge';
+import { mergeRecord } from '../../domain/merge';
+import { indexById, isRowUnsent } from '../../domain/records';
 import { applyPurgedDeletions } from '../../domain/tombstones';
 
 /**
@@ -8,7 +9,7 @@ import { applyPurgedDeletions } from '../../domain/tombstones';
  */
 export async function applyChanges(events, changes, purgedDeletions = []) {
   const { updateRecords, removeRecords } = events.getState();
-  const deletionsById = new Map(purgedDeletions.map((deletion) => [deletion.id, deletion]));
+  const deletionsById = indexById(purgedDeletions);
   const savedChanges = changes.filter(({ rows }) => rows !== null);
   const missingIds = changes.filter(({ rows }) => rows === null).map(({ id }) => id);
 
@@ -21,6 +22,9 @@ export async function applyChanges(events, changes, purgedDeletions = []) {
       .filter((record) => record !== records.get(record.event.id)),
   );
   await removeRecords((records) =>
-    missingIds.filter((id) => records.has(id) && !isEventUnsent(records.get(id))),
+    missingIds.filter((id) => {
+      const record = records.get(id);
+      return record !== undefined && !isRowUnsent(record, record.event);
+    }),
   );
 }

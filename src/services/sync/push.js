@@ -1,5 +1,4 @@
-import { hasUnsentRows } from '../../domain/merge';
-import { listRows } from '../../domain/records';
+import { hasUnsentRows, isRowUnsent, listRows } from '../../domain/records';
 import { isExpiredTombstone, purgeChildRows } from '../../domain/tombstones';
 import { applyChanges } from './applyChanges';
 import { encodePayload } from './payload';
@@ -10,7 +9,7 @@ const PUSH_BATCH_SIZE = 200;
 /** Returns the change that sends the record's unsent rows and purges its tombstones, or null. */
 function getOutgoingChange(record, now) {
   const { id } = record.event;
-  const isPurged = (row) => isExpiredTombstone(row, now) && !record.unsentIds.includes(row.id);
+  const isPurged = (row) => isExpiredTombstone(row, now) && !isRowUnsent(record, row);
 
   if (isPurged(record.event)) return { id, rows: null };
   if (!hasUnsentRows(record) && !listRows(record).some(isPurged)) return null;

@@ -1,4 +1,4 @@
-import { hasUnsentRows } from '../../domain/merge';
+import { hasUnsentRows } from '../../domain/records';
 import { SyncError } from '../../domain/SyncError';
 import { combineCleanups } from '../combineCleanups';
 import { purgeLocalTombstones } from './localPurge';

@@ -3,7 +3,7 @@
  * and in a zone that was deleted and created again. Every push replaces `revision`.
  */
 import { AppError } from '../../domain/AppError';
-import { markRecordUnsent } from '../../domain/merge';
+import { markRecordUnsent } from '../../domain/records';
 import { SyncError } from '../../domain/SyncError';
 import { readSyncState, updateSyncState } from './syncState';
 
@@ -21,7 +21,7 @@ async function linkZone({ remote, storage, events }) {
 }
 
 /** Without the marks, a pull would treat the rows that were sent to another zone as purged. */
-async function markRecords({ storage, events }) {
+async function markRecordsUnsent({ storage, events }) {
   const { unmarkedIds } = await readSyncState(storage);
   if (unmarkedIds.length === 0) return;
 
@@ -48,7 +48,7 @@ export async function verifyZone({ remote, storage }) {
 export async function openZone(context) {
   const { linkStatus } = await readSyncState(context.storage);
   const manifest = await (linkStatus === 'pending' ? linkZone(context) : verifyZone(context));
-  await markRecords(context);
+  await markRecordsUnsent(context);
   return manifest;
 }
 

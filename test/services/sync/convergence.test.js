@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { listRows } from '../../../src/domain/records';
+import { indexById, listRows } from '../../../src/domain/records';
 import { getSyncStatus, listRemoteRecords } from '../../support/syncDevices';
 import {
   ACTIONS,
@@ -51,7 +51,7 @@ const INITIAL_COMMANDS = [
 function createModel() {
   const newestVersionsById = new Map();
   const deletedIds = new Set();
-  const revivableIds = new Set();
+  const restorableIds = new Set();
   const purgeableIds = new Set();
 
   function recordVersion(row) {
@@ -69,7 +69,7 @@ function createModel() {
 
     deletedIds.forEach((id) => purgeableIds.add(id));
     // An edit that stays unsent for over 30 days has no tombstone left to be compared with.
-    unsentRows.filter((row) => !row.deleted).forEach((row) => revivableIds.add(row.id));
+    unsentRows.filter((row) => !row.deleted).forEach((row) => restorableIds.add(row.id));
   }
 
   function expectNewestVersions(finalRows) {
@@ -80,15 +80,11 @@ function createModel() {
       const liveRow = finalRows.find((row) => row.id === id && !row.deleted);
       const liveVersions = versions.filter((version) => !version.deleted);
       if (liveVersions.length > 0) expect(liveVersions).toContainEqual(liveRow);
-      else if (!revivableIds.has(id)) expect(liveRow).toBeUndefined();
+      else if (!restorableIds.has(id)) expect(liveRow).toBeUndefined();
     }
   }
 
   return { recordAction, expectNewestVersions };
-}
-
-function indexRows(rows) {
-  return Object.fromEntries(rows.map((row) => [row.id, row]));
 }
 
 async function checkHistory(commands) {
@@ -101,7 +97,7 @@ async function checkHistory(commands) {
   const remoteRows = listRemoteRecords(simulation.account).flatMap(listRows);
   model.expectNewestVersions(remoteRows);
   for (const device of simulation.devices) {
-    expect(indexRows(listDeviceRows(device))).toEqual(indexRows(remoteRows));
+    expect(indexById(listDeviceRows(device))).toEqual(indexById(remoteRows));
     expect(listUnsentRows(device)).toEqual([]);
     expect(getSyncStatus(device)).toBe('upToDate');
   }

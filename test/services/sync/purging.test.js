@@ -1,4 +1,5 @@
-import { markRecordUnsent } from '../../../src/domain/merge';
+import { restoreBackup } from '../../../src/services/backup';
+import { captureBackup } from '../../support/backups';
 import { startRuntime } from '../../support/startRuntime';
 import {
   addEvent,
@@ -17,11 +18,6 @@ import {
   storeRowChanges,
   syncDevices,
 } from '../../support/syncDevices';
-
-/** Stores `record` with its original ids and timestamps. */
-function restoreRecord({ stores }, record) {
-  return stores.events.getState().updateRecords(() => [markRecordUnsent(record)]);
-}
 
 async function deleteAndPurgeRow(device, rowId) {
   await deleteRow(device, rowId);
@@ -127,14 +123,14 @@ describe('with sync on', () => {
     expect(listRemoteTitles(account)).toEqual(['Sam']);
   });
 
-  test('a purged event restored from a backup wins over a leftover tombstone', async () => {
+  test('a purged event restored from a backup wins over a stale tombstone', async () => {
     const { phone, tablet } = await startSyncedDevices();
-    const backupRecord = getRecord(phone, 'sam');
+    const backup = await captureBackup(phone);
     await deleteRow(tablet, 'sam');
     advanceDays(31);
     await syncDevices(phone);
 
-    await restoreRecord(phone, backupRecord);
+    await restoreBackup(phone, backup);
     await syncDevices(phone, tablet, phone);
 
     expect([phone, tablet].map(listTitles)).toEqual([['Sam'], ['Sam']]);
@@ -197,15 +193,15 @@ describe('with sync off', () => {
   test.each([
     ['sent', 'available'],
     ['unsent', 'offline'],
-  ])('a restore from a backup outlasts a purged tombstone that was %s', async (_, iCloudState) => {
+  ])('a restore from a backup overrides a purged tombstone that was %s', async (_, iCloudState) => {
     const { account, phone } = await startSyncedDevices();
-    const backupRecord = getRecord(phone, 'sam');
+    const backup = await captureBackup(phone);
     await setICloudState(phone, iCloudState);
     await deleteRow(phone, 'sam');
     await setSyncEnabled(phone, false);
     advanceDays(31);
     await setICloudState(phone, 'available');
-    await restoreRecord(phone, backupRecord);
+    await restoreBackup(phone, backup);
 
     await setSyncEnabled(phone, true);
 
