@@ -22,7 +22,7 @@ const VALUE_FIELDS = [...DATE_FIELDS, 'day', 'month', 'year', 'category', 'repea
  * Returns the column index of every field, or -1 for a field without a column. Returns null unless
  * `cells` name both a title column and a date column.
  */
-export function findColumns(cells) {
+function findColumns(cells) {
   const cellKeywords = cells.map((cell) => toKeyword(cell.replace(FORMAT_HINT, '')));
   const columns = Object.fromEntries(
     KEYWORDS_BY_FIELD.map(([field, keywords]) => [
@@ -40,6 +40,23 @@ export function findColumns(cells) {
   return nameIndex === -1 ? null : { ...columns, name: nameIndex };
 }
 
+/**
+ * Returns `{ startIndex, endIndex, columns }` for each table in the row `cells`, or none if it is
+ * not a header. Tables side by side each start with the same header.
+ */
+export function findTables(cells) {
+  const firstHeader = cells.find(Boolean);
+  const startIndexes = [...cells.keys()].filter((index) => cells[index] === firstHeader);
+  const tables = startIndexes.map((startIndex, tableIndex) => {
+    const endIndex = startIndexes[tableIndex + 1] ?? cells.length;
+    return { startIndex, endIndex, columns: findColumns(cells.slice(startIndex, endIndex)) };
+  });
+  if (tables.every((table) => table.columns !== null)) return tables;
+
+  const columns = findColumns(cells);
+  return columns === null ? [] : [{ startIndex: 0, endIndex: cells.length, columns }];
+}
+
 /** An export of contacts has split names or an organization, and no general date column. */
 export function hasAddressBookColumns({ date, lastName, organization }) {
   return date === -1 && (lastName !== -1 || organization !== -1);
@@ -48,8 +65,11 @@ export function hasAddressBookColumns({ date, lastName, organization }) {
 /** Returns the text of every field in the row `cells`, which is empty if the row lacks the field. */
 export function readFields(cells, columns) {
   const fields = {};
-  for (const field in columns) fields[field] = cells[columns[field]] ?? '';
-  for (const field of VALUE_FIELDS) fields[field] = fields[field].replace(EMPTY_VALUE, '');
+  for (const field in columns) {
+    const text = columns[field] === -1 ? '' : (cells[columns[field]] ?? '');
+    const isEmpty = text === '' || (VALUE_FIELDS.includes(field) && EMPTY_VALUE.test(text));
+    fields[field] = isEmpty ? '' : text;
+  }
   return fields;
 }
 

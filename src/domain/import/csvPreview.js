@@ -6,7 +6,7 @@ import { readCsvTable } from './csvTable';
 import { findDateOrder, isAmbiguousDate, parseDateText, parseDayAndMonth } from './dateText';
 
 function createEntry(row, dateField, parsedDate = parseDateText(row.fields[dateField])) {
-  return { ...row, id: `${row.rowNumber}-${dateField}`, dateField, parsedDate };
+  return { ...row, id: `${row.id}-${dateField}`, dateField, parsedDate };
 }
 
 function createDayAndMonthEntry(row) {

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { AppError } from '../AppError';
 import { MAX_EVENT_COUNT } from '../limits';
-import { findColumns, hasAddressBookColumns, readFields } from './csvColumns';
+import { findTables, hasAddressBookColumns, readFields } from './csvColumns';
 
 const DELIMITERS = [',', ';', '\t', '،', '؛'];
 /** The header lies within this many rows, blank ones aside, and this many characters. */
@@ -47,11 +47,22 @@ function findHeader(text) {
   const prefix = text.slice(0, HEADER_SEARCH_LENGTH);
   for (const delimiter of DELIMITERS) {
     for (const { rowNumber, cells } of parseRows(prefix, delimiter, HEADER_SEARCH_ROW_COUNT)) {
-      const columns = findColumns(cells);
-      if (columns !== null) return { delimiter, rowNumber, columns, columnCount: cells.length };
+      const tables = findTables(cells);
+      if (tables.length > 0) return { delimiter, rowNumber, tables, columnCount: cells.length };
     }
   }
   throw new AppError('No row has both a title and a date header', 'fileImport.errors.noHeader');
+}
+
+/** Returns one row per table. Tables side by side can differ in length, so empty parts are dropped. */
+function splitRow(row, { tables, columnCount }) {
+  const hasExtraCells = row.cells.slice(columnCount).some(Boolean);
+  return tables
+    .map((table) => {
+      const cells = row.cells.slice(table.startIndex, table.endIndex);
+      return { ...row, table, cells, hasExtraCells };
+    })
+    .filter(({ cells }) => tables.length === 1 || cells.some(Boolean));
 }
 
 function assertCompleteRows(rows, text) {
@@ -74,8 +85,8 @@ function assertCompleteRows(rows, text) {
 }
 
 /**
- * Returns `{ rows, isAddressBook }`, with `{ rowNumber, fields, hasExtraCells }` for each row below
- * the header. Throws an `AppError` if the file as a whole cannot be imported.
+ * Returns `{ rows, isAddressBook }`, with `{ id, rowNumber, fields, hasExtraCells }` for each row
+ * below the header. Throws an `AppError` if the file as a whole cannot be imported.
  */
 export function readCsvTable(fileText) {
   const text = fileText.replace(/\r\n?/g, '\n');
@@ -87,15 +98,18 @@ export function readCsvTable(fileText) {
     removeSpacesBeforeQuotes(removeTrailingEmptyCells(text, delimiter), delimiter),
     delimiter,
     HEADER_SEARCH_ROW_COUNT + MAX_EVENT_COUNT + 1,
-  ).filter((row) => row.rowNumber > header.rowNumber);
+  )
+    .filter((row) => row.rowNumber > header.rowNumber)
+    .flatMap((row) => splitRow(row, header));
   assertCompleteRows(rows, text);
 
   return {
-    isAddressBook: hasAddressBookColumns(header.columns),
-    rows: rows.map(({ rowNumber, cells }) => ({
+    isAddressBook: hasAddressBookColumns(header.tables[0].columns),
+    rows: rows.map(({ rowNumber, table, cells, hasExtraCells }) => ({
+      id: `${rowNumber}-${table.startIndex}`,
       rowNumber,
-      fields: readFields(cells, header.columns),
-      hasExtraCells: cells.slice(header.columnCount).some(Boolean),
+      fields: readFields(cells, table.columns),
+      hasExtraCells,
     })),
   };
 }

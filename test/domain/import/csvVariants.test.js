@@ -27,6 +27,25 @@ test.each(['،', '؛'])('the Arabic delimiter %s separates cells', (delimiter) =
   expect(previewCsv(text).inputs).toMatchObject([SAM]);
 });
 
+describe('two tables side by side', () => {
+  const text = 'Name,Birthday,,Name,Birthday\nSam,15 April,,Lana,16 May\n,,,Aram,17 June';
+
+  test('are both read', () => {
+    expect(previewCsv(text)).toMatchObject({
+      inputs: [
+        { title: 'Sam', date: '2027-04-15' },
+        { title: 'Lana', date: '2027-05-16' },
+        { title: 'Aram', date: '2027-06-17' },
+      ],
+      problems: [],
+    });
+  });
+
+  test('give the candidates of one row distinct ids', () => {
+    expect(new Set(previewCsv(text).candidates.map(({ id }) => id)).size).toBe(3);
+  });
+});
+
 test('a full name does not repeat the last name column', () => {
   const { inputs } = previewCsv('Full Name,Last Name,Birthday\nSam Miller,Miller,1990-04-15');
 
