@@ -1,5 +1,4 @@
 import { planAlerts } from '../domain/alerts';
-import { MINUTE_MS } from '../domain/localTime';
 import { listLiveRecords } from '../domain/records';
 import { formatAlertBody } from '../i18n/alertText';
 import { subscribeToFields } from '../store/subscribeToFields';
@@ -57,10 +56,10 @@ export function createNotificationService({ services, stores }) {
     task.scheduleRun();
   }
 
-  /** Waits a minute past the last alert, because a run cancels one that is due but undelivered. */
-  function renewExhaustedPlan() {
-    const lastItem = stores.notifications.getState().plannedItems.at(-1);
-    if (lastItem !== undefined && lastItem.fireAt + MINUTE_MS <= clock.getNow()) task.scheduleRun();
+  /** An app that stays open gets no foreground event, and would run out of alerts. */
+  function replaceFiredAlerts() {
+    const { plannedItems } = stores.notifications.getState();
+    if (plannedItems.some(({ fireAt }) => fireAt <= clock.getNow())) task.scheduleRun();
   }
 
   function startService() {
@@ -70,7 +69,7 @@ export function createNotificationService({ services, stores }) {
       stores.translator.subscribe(task.scheduleRun),
       subscribeToFields(stores.settings, ['defaultReminderTime'], task.scheduleRun),
       subscribeToFields(stores.device, ['timeZone'], task.scheduleRun),
-      subscribeToFields(stores.device, ['now'], renewExhaustedPlan),
+      subscribeToFields(stores.device, ['now'], replaceFiredAlerts),
       system.addForegroundListener(task.scheduleRun),
       task.cancelScheduledRun,
     ]);
