@@ -9,8 +9,8 @@ import { compareOccurrences, findOccurrenceDate, hasPassed } from './occurrences
 /** Today and 60 more days, with one day on each side for a move to another time zone. */
 const DAY_COUNT = 63;
 
-/** Bounds the extension's memory. A day has at most 1,440 entries, so today is always complete. */
-const MAX_ENTRY_COUNT = 4000;
+/** Keeps the snapshot under the 4 MB of iOS's user defaults. It never cuts today short. */
+const MAX_ENTRY_COUNT = 1500;
 const ROW_COUNT = 3;
 
 function toFloatingTimestamp(date, time) {
@@ -116,7 +116,7 @@ export function createWidgetTimeline(events, pinnedEventId, today) {
         listFirstOccurrences(pinnedEvents, startDate),
       ),
     });
-    if (entries.length + dayEntries.length > MAX_ENTRY_COUNT) break;
+    if (date > today && entries.length + dayEntries.length > MAX_ENTRY_COUNT) break;
     entries.push(...dayEntries);
     date = nextDate;
   }

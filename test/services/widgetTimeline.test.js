@@ -164,12 +164,12 @@ test.each(['2027-01-07 23:59', '2027-03-12 00:00'])(
   },
 );
 
-test('a timeline that would exceed 4,000 entries ends after its last complete day', () => {
+test('a timeline that would exceed 1,500 entries ends after its last complete day', () => {
   const events = Array.from({ length: 100 }, (_, index) => ({
     ...DAILY,
     time: joinTime({ hour: 1 + Math.floor(index / 5), minute: (index % 5) * 10 }),
   }));
 
-  // A day has 201 entries, so 19 days fit, from 8 January on.
-  expect(createTestSnapshot(events).timelineEnd).toBe('2027-01-27T00:00');
+  // A day has 201 entries, so 7 days fit, from 8 January on.
+  expect(createTestSnapshot(events).timelineEnd).toBe('2027-01-15T00:00');
 });
