@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { addMonths, getMonthStart } from '../domain/calendarDate';
 import { canAddMonths, groupEventsByDate } from '../domain/calendarMonth';
-import { listLiveRecords } from '../domain/records';
+import { listLiveEvents } from '../domain/records';
 import { useDeviceStore, useEventStore } from './useStores';
 
 /** The visible month and its events. It follows today's date unless the user chose another month. */
@@ -12,7 +12,7 @@ export function useCalendarMonth() {
   const [selectedMonthStart, setSelectedMonthStart] = useState(null);
   const monthStart = selectedMonthStart ?? currentMonthStart;
 
-  const events = useMemo(() => listLiveRecords(records).map(({ event }) => event), [records]);
+  const events = useMemo(() => listLiveEvents(records), [records]);
   const eventsByDate = useMemo(() => groupEventsByDate(events, monthStart), [events, monthStart]);
 
   function shiftMonth(monthCount) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listLiveRecords } from '../../src/domain/records';
+import { listLiveEvents } from '../../src/domain/records';
 import { advanceTime, enterText, pressControl, renderApp, resumeAppAt } from '../support/renderApp';
 import { parseLocalTime } from '../support/time';
 
@@ -12,8 +12,7 @@ const SAM_LABEL = 'Sam, 15 April 1990';
 const renderImport = (config) =>
   renderApp({ url: '/import/contacts', contacts: [SAM, LANA], ...config });
 const getCheckbox = (name) => screen.getByRole('checkbox', { name });
-const listEvents = (stores) =>
-  listLiveRecords(stores.events.getState().records).map(({ event }) => event);
+const listEvents = (stores) => listLiveEvents(stores.events.getState().records);
 
 test('check 6: importing two contacts creates two yearly birthdays', async () => {
   const { stores } = await renderImport();

@@ -1,21 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
-import {
-  adjustWheel,
-  advanceTime,
-  enterText,
-  pressControl,
-  renderApp,
-  setSwitch,
-} from '../support/renderApp';
+import { adjustWheel, enterText, pressControl, renderApp, setSwitch } from '../support/renderApp';
+import { renderFilledEditor } from '../support/renderFilledEditor';
 import { parseLocalTime } from '../support/time';
-
-async function renderFilledEditor({ date = '2027-01-10', ...config } = {}) {
-  const runtime = await renderApp({ url: `/event/new?date=${date}`, ...config });
-  enterText('Title', 'Sam');
-  return runtime;
-}
 
 function listEvents(stores) {
   return [...stores.events.getState().records.values()].map((record) => record.event);
@@ -77,6 +64,25 @@ describe('saving', () => {
 
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Sam')).toBeOnTheScreen();
+  });
+
+  test('an edit keeps a date that sync delivered meanwhile', async () => {
+    const { stores } = await renderApp({ url: '/event/sam/edit', events: [{ id: 'sam' }] });
+    const moveDate = (record) => ({ ...record, event: { ...record.event, date: '2027-05-01' } });
+    await act(() => stores.events.getState().updateRecord('sam', moveDate));
+    enterText('Title', 'Samira');
+
+    await pressControl('Save');
+
+    expect(listEvents(stores)).toMatchObject([{ title: 'Samira', date: '2027-05-01' }]);
+  });
+
+  test('gives haptic feedback', async () => {
+    const { services } = await renderFilledEditor();
+
+    await pressControl('Save');
+
+    expect(services.haptics.effects).toEqual(['impact']);
   });
 
   test('an edit shows the change in Event Detail', async () => {
@@ -161,64 +167,5 @@ describe('fields', () => {
 
     expect(screen.getByRole('checkbox', { name: 'On the day' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Custom days' })).toBeDisabled();
-  });
-});
-
-describe('a notification tapped over the editor', () => {
-  async function tapNotification(services, eventId) {
-    act(() => services.notifier.emitResponse(eventId));
-    await advanceTime();
-  }
-
-  test('hides an open sheet', async () => {
-    const { services } = await renderFilledEditor({ events: [{ id: 'lana' }] });
-    await pressControl(/^Date/);
-
-    await tapNotification(services, 'lana');
-
-    expect(screen.queryByText('Done', { includeHiddenElements: true })).toBeNull();
-  });
-
-  test('for a deleted event leads back to the unsaved input', async () => {
-    const { services } = await renderFilledEditor();
-    await tapNotification(services, 'deleted');
-
-    await pressControl('Back');
-
-    expect(screen.getByDisplayValue('Sam')).toBeOnTheScreen();
-  });
-});
-
-describe('leaving', () => {
-  test('without changes asks nothing', async () => {
-    await renderApp({ url: '/event/new' });
-
-    await pressControl('Cancel');
-
-    expect(screen).toHavePathname('/');
-  });
-
-  test.each([
-    ['Cancel', () => fireEvent.press(screen.getByRole('button', { name: 'Cancel' }))],
-    ['the system back action', () => act(() => router.back())],
-  ])('with changes through %s asks first', async (_, leaveScreen) => {
-    await renderFilledEditor();
-
-    leaveScreen();
-    await advanceTime();
-
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['Keep editing', '/event/new'],
-    ['Discard', '/'],
-  ])('and choosing %s ends at %s', async (answer, expectedPath) => {
-    await renderFilledEditor();
-    await pressControl('Cancel');
-
-    await pressControl(answer);
-
-    expect(screen).toHavePathname(expectedPath);
   });
 });

@@ -45,6 +45,17 @@ describe('the list', () => {
     expect(screen.getByLabelText('Sam, Today, Tuesday, 25 August, Turns 26')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['2027-01-09', 1],
+    ['2027-01-10', 0],
+  ])('gives an event on %s %i burst of confetti', async (date, expectedCount) => {
+    await renderApp({ events: [{ date }] });
+
+    expect(screen.queryAllByTestId('confetti', { includeHiddenElements: true })).toHaveLength(
+      expectedCount,
+    );
+  });
+
   test('shows a title with its own characters', async () => {
     await renderApp({ events: [{ title: '%{when} $& <b>' }] });
 
@@ -106,6 +117,15 @@ describe('launching', () => {
 
     expect(screen.getByRole('heading')).toHaveTextContent('Couldn’t open your dates');
   });
+
+  test.each([false, true])(
+    'with isStorageFailing %s hides the splash screen',
+    async (isStorageFailing) => {
+      const { services } = await renderApp({ isStorageFailing });
+
+      expect(services.system.isSplashScreenVisible).toBe(false);
+    },
+  );
 
   test('again with Retry shows the events', async () => {
     const { services } = await renderApp({ events: [SAM], isStorageFailing: true });

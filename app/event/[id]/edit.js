@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { EventEditor } from '../../../src/components/editor/EventEditor';
 import { EventNotFound } from '../../../src/components/events/EventNotFound';
-import { createFormFromRecord } from '../../../src/domain/eventForm';
+import { createFormFromRecord, toEventInput } from '../../../src/domain/eventForm';
 import { useLiveRecord } from '../../../src/hooks/useLiveRecord';
 import { useEventStore, useTranslator } from '../../../src/hooks/useStores';
 
@@ -20,7 +20,7 @@ export default function EditEventScreen() {
     <EventEditor
       title={getText('editor.editTitle')}
       initialForm={initialForm}
-      onSave={(input) => editEvent(id, input)}
+      onSave={(input) => editEvent(id, input, toEventInput(initialForm))}
     />
   );
 }

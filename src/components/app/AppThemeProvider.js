@@ -27,7 +27,11 @@ export function AppThemeProvider({ children }) {
 
   const backgroundColor = theme.colors.background;
   useEffect(() => {
-    system.applyAppearance(themeSetting, backgroundColor).catch(logger.logError);
+    const applyAppearance = () =>
+      system.applyAppearance(themeSetting, backgroundColor).catch(logger.logError);
+    applyAppearance();
+    // After a background launch on iOS, the window joins a scene only when the app is opened.
+    return system.addForegroundListener(applyAppearance);
   }, [themeSetting, backgroundColor, system, logger]);
 
   return (
