@@ -1,4 +1,7 @@
+import { tapCenter } from '../../browser/touch';
 import { clickControl, scrollToText } from '../actions';
+
+const KEYBOARD_HEIGHT_RATIO = 0.42;
 
 export const SCENARIOS = {
   'editor-new': { url: '/event/new' },
@@ -6,6 +9,15 @@ export const SCENARIOS = {
   'editor-date-wheels': {
     url: '/event/sam/edit',
     prepareScreen: (page, getText) => clickControl(page, getText('editor.date')),
+  },
+  'editor-date-wheels-invalid-day': {
+    url: '/event/leap/edit',
+    config: { events: [{ id: 'leap', title: 'Lana', date: '2000-02-29' }] },
+    async prepareScreen(page, getText) {
+      await clickControl(page, getText('editor.date'));
+      const yearWheel = page.getByRole('slider', { name: getText('picker.year') });
+      await tapCenter(yearWheel.getByText(/^(2001|٢٠٠١)$/));
+    },
   },
   'editor-time-wheels': {
     url: '/event/launch/edit',
@@ -17,6 +29,14 @@ export const SCENARIOS = {
       await clickControl(page, getText('editor.repeatOption.custom'), 'radio');
       await page.getByLabel(getText('editor.repeatEvery')).fill('2');
       await scrollToText(page, getText('editor.repeatEvery'));
+    },
+  },
+  'editor-custom-days': {
+    url: '/event/sam/edit',
+    async prepareScreen(page, getText) {
+      await clickControl(page, getText('editor.customDays'));
+      await page.getByLabel(getText('editor.daysBefore')).fill('3');
+      await scrollToText(page, getText('editor.daysBefore'));
     },
   },
   'editor-five-reminders': {
@@ -43,8 +63,23 @@ export const SCENARIOS = {
       await clickControl(page, getText('editor.repeatOption.custom'), 'radio');
       await clickControl(page, getText('editor.customDays'));
       await page.getByLabel(getText('editor.daysBefore')).fill('400');
+      await clickControl(page, getText('common.save'));
+    },
+  },
+  'editor-errors-note': {
+    url: '/event/sam/edit',
+    async prepareScreen(page, getText) {
       await page.getByLabel(getText('editor.note')).fill('Too long. '.repeat(101));
       await clickControl(page, getText('common.save'));
+    },
+  },
+  // The browser has no soft keyboard, so the viewport shrinks by the height of one.
+  'editor-keyboard-open': {
+    url: '/event/new',
+    prepareScreen(page) {
+      const { width, height } = page.viewportSize();
+      const keyboardHeight = Math.round(height * KEYBOARD_HEIGHT_RATIO);
+      return page.setViewportSize({ width, height: height - keyboardHeight });
     },
   },
   'editor-discard-dialog': {
