@@ -5,6 +5,21 @@ const ISOLATED_TEXT = /\u2068[^\u2069]*\u2069/g;
 const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 
+/** Maps each letter to the one that an Arabic keyboard has in its place. */
+const BASE_LETTERS = {
+  ی: 'ي',
+  ى: 'ي',
+  ێ: 'ي',
+  ک: 'ك',
+  ە: 'ه',
+  ھ: 'ه',
+  ة: 'ه',
+  ۆ: 'و',
+  ڕ: 'ر',
+  ڵ: 'ل',
+};
+const LETTER_VARIANT = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
 export function hasArabicScript(text) {
   return ARABIC_SCRIPT.test(text);
 }
@@ -44,8 +59,7 @@ export function foldText(text) {
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\u0300-\u036F\u064B-\u065F\u0670]|[\u0640\u200C\u200E\u200F]/g, '')
-    .replace(/[یى]/g, 'ي')
-    .replace(/ک/g, 'ك')
+    .replace(LETTER_VARIANT, (letter) => BASE_LETTERS[letter])
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();

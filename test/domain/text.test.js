@@ -6,6 +6,8 @@ test.each([
   ['أحمد إيمان آمنة', 'احمد ايمان امنة'],
   ['ليلى', 'لیلی'],
   ['كريم', 'کریم'],
+  ['دایە', 'دايه'],
+  ['ڕۆژێن', 'روژين'],
   ['Sam’s', "sam's"],
 ])('search treats %s and %s alike', (first, second) => {
   expect(foldText(first)).toBe(foldText(second));

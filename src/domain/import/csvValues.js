@@ -27,7 +27,8 @@ const TITLE_KEYWORDS = ['birthday', 'anniversary'].flatMap((category) =>
 const PARTY_KEYWORDS = ['party', 'dinner', 'حفل', 'ئاهەنگ'].map(toKeyword);
 
 /** "Every 3 weeks" in each language, after `foldText`. */
-const INTERVAL_PATTERN = /^(?:every|كل|هەر) (\d+) (\S+)(?: جارێك)?$/;
+/** Matches a result of `foldText`. */
+const INTERVAL_PATTERN = /^(?:every|كل|هر) (\d+) (\S+)(?: جاريك)?$/;
 
 function createCustomRepeat(intervalN, intervalUnit) {
   return { repeat: 'custom', intervalN, intervalUnit };

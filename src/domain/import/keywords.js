@@ -5,11 +5,7 @@ export function toKeyword(text) {
   if (text === '') return text;
   return foldText(text)
     .replace(/(^| )ال|[\s_.:*"()-]/g, '')
-    .replace(/[ةەھ]/g, 'ه')
-    .replace(/ڕ/g, 'ر')
-    .replace(/ڵ/g, 'ل')
-    .replace(/ێ/g, 'ي')
-    .replace(/وو|ۆ/g, 'و');
+    .replace(/وو/g, 'و');
 }
 
 /**
