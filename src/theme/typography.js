@@ -29,17 +29,31 @@ const TEXT_VARIANTS = {
   caption: { size: 13, weight: 400, lineHeight: 18 },
   captionStrong: { size: 13, weight: 600, lineHeight: 18 },
   badge: { size: 12, weight: 600, lineHeight: 16 },
-  sectionLabel: { size: 12, weight: 700, lineHeight: 16, letterSpacing: 0.6, isUppercase: true },
+  sectionLabel: {
+    size: 12,
+    arabicSize: 14,
+    weight: 700,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    isUppercase: true,
+  },
   tabLabel: { size: 11, weight: 600, lineHeight: 14, maxFontScale: 1.15 },
 };
 
 export function getTextStyle(variant, isArabicScript, scale = 1) {
-  const { size, weight, lineHeight, letterSpacing = 0, isUppercase } = TEXT_VARIANTS[variant];
+  const {
+    size,
+    arabicSize = size,
+    weight,
+    lineHeight,
+    letterSpacing = 0,
+    isUppercase,
+  } = TEXT_VARIANTS[variant];
   if (isArabicScript) {
     return {
       fontFamily: FONT_FAMILIES.arabic[weight],
-      fontSize: size * scale,
-      lineHeight: Math.ceil(size * scale * ARABIC_LINE_HEIGHT_RATIO),
+      fontSize: arabicSize * scale,
+      lineHeight: Math.ceil(arabicSize * scale * ARABIC_LINE_HEIGHT_RATIO),
     };
   }
   return {

@@ -6,7 +6,7 @@ import {
   pressControl,
   renderApp,
   resumeAppAt,
-  setSwitch,
+  toggleSwitch,
 } from '../support/renderApp';
 import { parseLocalTime } from '../support/time';
 
@@ -69,7 +69,7 @@ test('check 5: the hour-before chip is disabled without a time', async () => {
 test('check 5: setting a time enables the hour-before chip', async () => {
   await renderApp({ url: '/event/new' });
 
-  await setSwitch('Set a time', true);
+  await toggleSwitch('Set a time');
 
   expect(screen.getByRole('checkbox', { name: '1 hour before' })).toBeEnabled();
 });

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { createEventInput } from '../../src/domain/records';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/hooks/useEraseDialog';
@@ -13,18 +12,12 @@ function renderSettings(config) {
   return renderApp({ url: '/settings', events: [SAM], ...config });
 }
 
-/** Testing Library's role query and `toBeChecked` do not recognize Android's switch. */
 function getSyncSwitch() {
-  return screen.getByLabelText('iCloud Sync');
-}
-
-function isSyncSwitchOn() {
-  const { on, value } = getSyncSwitch().props;
-  return Platform.OS === 'android' ? on : value;
+  return screen.getByRole('switch', { name: /^iCloud Sync/ });
 }
 
 async function turnSyncOn() {
-  fireEvent(getSyncSwitch(), 'valueChange', true);
+  fireEvent.press(getSyncSwitch());
   await advanceTime();
 }
 
@@ -53,7 +46,7 @@ describe('the iCloud Sync row', () => {
 
     await advanceTime(40_000);
     expect(screen.getByText('Up to date')).toBeOnTheScreen();
-    expect(isSyncSwitchOn()).toBe(true);
+    expect(getSyncSwitch()).toBeChecked();
   });
 
   test('stays off when iCloud is unavailable', async () => {
@@ -62,7 +55,7 @@ describe('the iCloud Sync row', () => {
     await turnSyncOn();
 
     expect(screen.getByText('iCloud unavailable')).toBeOnTheScreen();
-    expect(isSyncSwitchOn()).toBe(false);
+    expect(getSyncSwitch()).not.toBeChecked();
   });
 
   test('says when iCloud storage is full', async () => {
@@ -77,7 +70,7 @@ describe('the iCloud Sync row', () => {
 
     await turnSyncOn();
 
-    expect(isSyncSwitchOn()).toBe(false);
+    expect(getSyncSwitch()).not.toBeChecked();
     expect(services.toast.messages).toEqual(['That didn’t work. Please try again.']);
   });
 });
@@ -142,7 +135,7 @@ describe('Erase all data', () => {
 
     expect(listTitles(runtime)).toEqual([]);
     expect(listRemoteTitles(runtime.services.syncStore.account)).toEqual(['Sam']);
-    expect(isSyncSwitchOn()).toBe(false);
+    expect(getSyncSwitch()).not.toBeChecked();
   });
 
   test('erases iCloud too if that is chosen', async () => {

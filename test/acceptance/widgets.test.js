@@ -9,7 +9,7 @@ import {
   enterText,
   pressControl,
   renderApp,
-  setSwitch,
+  toggleSwitch,
   TAB_ROLE,
 } from '../support/renderApp';
 import { startRuntime } from '../support/startRuntime';
@@ -55,7 +55,7 @@ test('check 10: the link of a pinned widget launches the app on that event', asy
 
 test('check 10: the link of a pinned widget opens that event in the running app', async () => {
   const { services } = await renderApp({ events, url: '/event/trip' });
-  await setSwitch('Pin to widgets', true);
+  await toggleSwitch('Pin to widgets');
   await pressControl('Back');
 
   await openLink(readCurrentWidgets(services).featured.url);

@@ -99,11 +99,10 @@ describe.each(listRouteUrls())('route %s', (url) => {
     expect(unnamedControls).toEqual([]);
   });
 
-  // The platform sets the size of a switch.
-  test(`every control but a switch is at least ${MIN_TARGET_SIZE} pt wide and high`, () => {
+  test(`every control is at least ${MIN_TARGET_SIZE} pt wide and high`, () => {
     const smallControls = controls.filter(({ size }) => size < MIN_TARGET_SIZE);
 
-    expect(smallControls.filter(({ role }) => role !== 'switch')).toEqual([]);
+    expect(smallControls).toEqual([]);
   });
 
   test('no Sorani label has English text', () => {

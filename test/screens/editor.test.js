@@ -1,6 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { adjustWheel, enterText, pressControl, renderApp, setSwitch } from '../support/renderApp';
+import {
+  adjustWheel,
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  toggleSwitch,
+} from '../support/renderApp';
 import { renderFilledEditor } from '../support/renderFilledEditor';
 import { parseLocalTime } from '../support/time';
 
@@ -77,6 +84,14 @@ describe('saving', () => {
     expect(listEvents(stores)).toMatchObject([{ title: 'Samira', date: '2027-05-01' }]);
   });
 
+  test('confirms the new event with its countdown', async () => {
+    const { services } = await renderFilledEditor();
+
+    await pressControl('Save');
+
+    expect(services.toast.messages).toEqual(['Saved “Sam”: Tomorrow']);
+  });
+
   test('gives haptic feedback', async () => {
     const { services } = await renderFilledEditor();
 
@@ -97,6 +112,23 @@ describe('saving', () => {
 });
 
 describe('fields', () => {
+  test('Return in the title opens the date wheels while there is no date', async () => {
+    await renderApp({ url: '/event/new' });
+
+    fireEvent(screen.getByLabelText('Title'), 'submitEditing');
+    await advanceTime();
+
+    expect(screen.getByRole('adjustable', { name: 'Day' })).toBeOnTheScreen();
+  });
+
+  test('a past one-time date says that it gives no reminder', async () => {
+    await renderFilledEditor({ date: '2019-09-20' });
+
+    await pressControl('Wedding', 'radio');
+
+    expect(screen.getByText(/^This date has passed/)).toBeOnTheScreen();
+  });
+
   test('a day that the month lacks cannot be confirmed', async () => {
     await renderFilledEditor({ date: '2027-01-31' });
     await pressControl(/^Date/);
@@ -118,7 +150,7 @@ describe('fields', () => {
 
   test('the 12-hour wheels store a 24-hour time', async () => {
     const { stores } = await renderFilledEditor({ localeInfo: { uses24HourClock: false } });
-    await setSwitch('Set a time', true);
+    await toggleSwitch('Set a time');
     await pressControl('Time, 9:00 AM');
 
     adjustWheel('AM or PM', 1);

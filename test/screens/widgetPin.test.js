@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { generateDataSet } from '../../dev/data/generateDataSet';
 import { readCurrentWidgets } from '../support/readWidgets';
-import { advanceTime, enterText, pressControl, renderApp, setSwitch } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  renderApp,
+  toggleSwitch,
+} from '../support/renderApp';
 
 const events = [
   { id: 'sam', title: 'Sam', date: '2027-01-10' },
@@ -15,7 +21,7 @@ describe('the pin in Event Detail', () => {
   test('returns the widgets to the nearest event when it is turned off', async () => {
     const { services } = await renderApp({ events, settings, url: '/event/trip' });
 
-    await setSwitch('Pin to widgets', false);
+    await toggleSwitch('Pin to widgets');
 
     expect(readCurrentWidgets(services).featured.title).toBe('Sam');
   });
@@ -30,7 +36,7 @@ describe('the pin in Event Detail', () => {
     const { services } = await renderApp({ events, url: '/event/trip' });
     services.storage.isFailing = true;
 
-    await setSwitch('Pin to widgets', true);
+    await toggleSwitch('Pin to widgets');
 
     expect(readCurrentWidgets(services).featured.title).toBe('Sam');
     expect(services.toast.messages).toEqual(['That didn’t work. Please try again.']);
@@ -42,7 +48,7 @@ describe('the pin in Event Detail', () => {
   ])('is absent %s', async (_, config) => {
     await renderApp({ ...config, url: '/event/trip' });
 
-    expect(screen.queryByLabelText('Pin to widgets')).toBeNull();
+    expect(screen.queryByText('Pin to widgets')).toBeNull();
   });
 });
 

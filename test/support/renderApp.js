@@ -35,9 +35,8 @@ export function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-export async function setSwitch(name, isOn) {
-  fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
-  await advanceTime();
+export function toggleSwitch(label) {
+  return pressControl(new RegExp(`^${label}`), 'switch');
 }
 
 /** Moves a wheel by `stepCount` options, backwards if it is negative. */

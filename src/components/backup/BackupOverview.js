@@ -48,14 +48,16 @@ export function BackupOverview({ onPreview }) {
         icon="archive-outline"
         title={getText(hasEvents ? 'backup.intro.title' : 'backup.empty.title')}
         body={getText(hasEvents ? 'backup.intro.body' : 'backup.empty.body')}
+        illustration={
+          unreadableCount > 0 ? (
+            <Banner
+              icon="warning-outline"
+              title={getText('unreadable.title', { count: unreadableCount })}
+              body={getText('backup.unreadableBody')}
+            />
+          ) : null
+        }
       >
-        {unreadableCount > 0 && (
-          <Banner
-            icon="warning-outline"
-            title={getText('unreadable.title', { count: unreadableCount })}
-            body={getText('backup.unreadableBody')}
-          />
-        )}
         {hasEvents && (
           <>
             <ContentCounts records={backupRecords} />

@@ -26,7 +26,7 @@ export function Banner({ icon, tone = 'danger', title, body, actionLabel, onActi
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: 12 },
+  banner: { alignSelf: 'stretch', flexDirection: 'row', gap: 12 },
   content: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: 8 },
 });

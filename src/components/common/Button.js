@@ -7,14 +7,18 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 export function Button({ label, icon, variant = 'primary', isCompact, isBusy, style, ...props }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const {
     color,
     backgroundColor,
     borderColor = backgroundColor,
   } = {
     primary: { color: colors.onPrimary, backgroundColor: colors.primary },
-    secondary: { color: colors.text, backgroundColor: colors.surface, borderColor: colors.border },
+    secondary: {
+      color: colors.text,
+      backgroundColor: colors.surface,
+      borderColor: isCompact ? colors.border : colors.outline,
+    },
     danger: { color: colors.onPrimary, backgroundColor: colors.danger },
   }[variant];
 
@@ -26,7 +30,9 @@ export function Button({ label, icon, variant = 'primary', isCompact, isBusy, st
       {...props}
     >
       {isBusy && <ActivityIndicator color={color} />}
-      {!isBusy && icon && <Icon name={icon} size={isCompact ? 18 : 20} color={color} />}
+      {!isBusy && !isLargeText && icon && (
+        <Icon name={icon} size={isCompact ? 18 : 20} color={color} />
+      )}
       <AppText
         variant={isCompact ? 'captionStrong' : 'button'}
         color={color}

@@ -22,7 +22,7 @@ export function Dialog({
   onCancel,
   children,
 }) {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const { getText } = useTranslator();
 
   return (
@@ -31,7 +31,7 @@ export function Dialog({
         style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <IconCircle icon={icon} size={56} tone="danger" />
+          {!isLargeText && <IconCircle icon={icon} size={56} tone="danger" />}
           <AppText role="heading" variant="heading" align="center">
             {title}
           </AppText>
@@ -39,16 +39,19 @@ export function Dialog({
             {body}
           </AppText>
           {children}
+          <View style={styles.actions}>
+            {' '}
+            <PairRow>
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? getText('common.cancel')}
+                disabled={isBusy}
+                onPress={onCancel}
+              />
+              <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+            </PairRow>
+          </View>
         </ScrollView>
-        <PairRow>
-          <Button
-            variant="secondary"
-            label={cancelLabel ?? getText('common.cancel')}
-            disabled={isBusy}
-            onPress={onCancel}
-          />
-          <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
-        </PairRow>
       </View>
     </Overlay>
   );
@@ -60,11 +63,11 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 380,
     maxHeight: '88%',
-    gap: 20,
-    padding: 20,
+    overflow: 'hidden',
     borderRadius: RADII.hero,
     borderWidth: 1,
   },
-  content: { alignItems: 'center', gap: 12, paddingTop: 4 },
+  content: { alignItems: 'center', gap: 12, padding: 20, paddingTop: 24 },
+  actions: { alignSelf: 'stretch', marginTop: 8 },
   body: { alignSelf: 'stretch' },
 });

@@ -8,8 +8,8 @@ import { IconCircle } from './IconCircle';
 import { Touchable } from './Touchable';
 
 /**
- * A row of a `RowGroup`. With `onPress` it is a button with a chevron; otherwise `accessory` can
- * hold a control. `value` moves below `label` when both do not fit on one line.
+ * A row of a `RowGroup`. With `onPress` it is a button, which ends in `accessory` or else a
+ * chevron. `value` moves below `label` when both do not fit on one line.
  */
 export function ListRow({
   icon,
@@ -28,22 +28,26 @@ export function ListRow({
     <>
       <IconCircle icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <View style={styles.labelLine}>
-          <AppText color={isDanger ? colors.danger : colors.text} style={styles.text}>
-            {label}
-          </AppText>
-          {Boolean(value) && (
-            <AppText variant="small" color={colors.secondaryText} style={styles.text}>
-              {value}
+        <View style={styles.text}>
+          <AppText color={isDanger ? colors.danger : colors.text}>{label}</AppText>
+          {Boolean(caption) && (
+            <AppText variant="caption" color={colors.secondaryText}>
+              {caption}
             </AppText>
           )}
         </View>
-        {Boolean(caption) && (
-          <AppText variant="caption" color={colors.secondaryText}>
-            {caption}
+        {Boolean(value) && (
+          <AppText
+            variant="small"
+            color={colors.secondaryText}
+            numberOfLines={2}
+            style={styles.text}
+          >
+            {value}
           </AppText>
         )}
       </View>
+      {accessory}
     </>
   );
 
@@ -51,7 +55,6 @@ export function ListRow({
     return (
       <View accessible={accessory === undefined} style={styles.row} {...props}>
         {content}
-        {accessory}
       </View>
     );
   }
@@ -63,7 +66,9 @@ export function ListRow({
       {...props}
     >
       {content}
-      {!isDanger && <Icon name="chevron-forward" size={18} color={colors.secondaryText} />}
+      {!isDanger && accessory === undefined && (
+        <Icon name="chevron-forward" size={18} color={colors.secondaryText} />
+      )}
     </Touchable>
   );
 }
@@ -76,8 +81,8 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 8,
   },
-  texts: { flex: 1 },
-  labelLine: {
+  texts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

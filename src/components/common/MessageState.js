@@ -6,17 +6,27 @@ import { IconCircle } from './IconCircle';
 import { Rings } from './Rings';
 
 /**
- * An empty or error state that fills its parent: `illustration` or a ringed `icon`, a title, a
- * body, and `children` as its buttons.
+ * An empty or error state that fills its parent: `header`, `illustration` or a ringed `icon`, a
+ * title, a body, and `children` as its buttons.
  */
-export function MessageState({ icon, tone = 'accent', illustration, title, body, children }) {
+export function MessageState({
+  header,
+  icon,
+  tone = 'accent',
+  illustration,
+  title,
+  body,
+  bottomPadding = 48,
+  children,
+}) {
   const { colors } = useTheme();
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
     >
+      {header}
       {illustration ?? (
         <Rings radii={[58, 78]} color={colors.border}>
           <IconCircle icon={icon} size={80} tone={tone} />
@@ -42,7 +52,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 20,
     padding: 24,
-    paddingBottom: 48,
   },
   block: { width: '100%', maxWidth: 320, gap: 10 },
 });

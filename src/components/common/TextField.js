@@ -37,5 +37,11 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
     borderWidth: 1,
   },
-  multiline: { minHeight: 112, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    maxHeight: 200,
+    paddingTop: 14,
+    paddingBottom: 14,
+    textAlignVertical: 'top',
+  },
 });

@@ -1,32 +1,33 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
-import { GUTTER } from '../../theme/layout';
+import { GUTTER, TRANSITION_MS } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
 export const TOP_BAR_HEIGHT = 60;
 
-/** Overlays the hero, and becomes opaque and shows `title` once content scrolls under it. */
-export function DetailTopBar({ title, isOpaque }) {
-  const { colors } = useTheme();
+/** Overlays the hero, and becomes opaque and shows the title once content scrolls under it. */
+export function DetailTopBar({ event, isOpaque }) {
+  const { categories, colors } = useTheme();
   const { getText } = useTranslator();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
 
   return (
-    <View
-      style={[
-        styles.bar,
-        { height: insets.top + TOP_BAR_HEIGHT, paddingTop: insets.top },
-        isOpaque && { backgroundColor: colors.heroStart },
-      ]}
-    >
+    <View style={[styles.bar, { height: insets.top + TOP_BAR_HEIGHT, paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
+      {isOpaque && (
+        <Animated.View
+          entering={FadeIn.duration(TRANSITION_MS)}
+          style={[StyleSheet.absoluteFill, { backgroundColor: categories[event.category].dark }]}
+        />
+      )}
       <IconButton
         variant="hero"
         icon="chevron-back"
@@ -41,7 +42,7 @@ export function DetailTopBar({ title, isOpaque }) {
           numberOfLines={1}
           style={styles.title}
         >
-          {title}
+          {event.title}
         </AppText>
       )}
     </View>

@@ -29,7 +29,7 @@ export function EventDetail({ record, onDelete }) {
 
   return (
     <View style={styles.screen}>
-      <DetailTopBar title={event.title} isOpaque={isScrolled} />
+      <DetailTopBar event={event} isOpaque={isScrolled} />
       <KeyboardAwareScrollView
         bottomOffset={SIZES.control}
         bounces={false}

@@ -41,7 +41,7 @@ function ReminderRow({ event, reminder }) {
     <ListRow
       icon="notifications-outline"
       label={formatReminder(translator, reminder)}
-      value={
+      caption={
         alert === null
           ? translator.getText('detail.reminderPassed')
           : formatInstant(translator, alert.fireAt, today)

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { isBirthdayOrAnniversary } from '../../domain/categories';
@@ -9,18 +9,25 @@ import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
 import { DateSheet } from '../pickers/DateSheet';
 import { TimeSheet } from '../pickers/TimeSheet';
+import { FieldHint } from './FieldHint';
 import { OriginYearRow } from './OriginYearRow';
 import { ValidationError } from './ValidationError';
 
-export const DateFields = memo(function DateFields({ form, onChange, invalidFields }) {
+export const DateFields = memo(function DateFields({
+  form,
+  onChange,
+  invalidFields,
+  visibleSheet,
+  onSheetChange,
+}) {
   const { getText, formatDate, formatTime } = useTranslator();
   const today = useDeviceStore((state) => state.today);
   const defaultTime = useSettingsStore((state) => state.defaultReminderTime);
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const isPast = form.repeat === 'once' && form.date !== null && form.date < today;
 
   function openSheet(name) {
     Keyboard.dismiss();
-    setVisibleSheet(name);
+    onSheetChange(name);
   }
 
   return (
@@ -59,19 +66,20 @@ export const DateFields = memo(function DateFields({ form, onChange, invalidFiel
           </View>
         )}
       </RowGroup>
+      {isPast && <FieldHint>{getText('editor.datePassed')}</FieldHint>}
       <DateSheet
         isVisible={visibleSheet === 'date'}
         title={getText('editor.date')}
         initialDate={form.date ?? today}
         onConfirm={(date) => onChange(setFormDate(form, date, today))}
-        onClose={() => setVisibleSheet(null)}
+        onClose={() => onSheetChange(null)}
       />
       <TimeSheet
         isVisible={visibleSheet === 'time'}
         title={getText('editor.time')}
         initialTime={form.time ?? defaultTime}
         onConfirm={(time) => onChange(setFormTime(form, time))}
-        onClose={() => setVisibleSheet(null)}
+        onClose={() => onSheetChange(null)}
       />
     </>
   );

@@ -49,6 +49,7 @@ export function EventEditor({ title, initialForm, onSave }) {
   } = useEventEditor(initialForm, onSave);
   const scrollViewRef = useRef(null);
   const [sectionOffsets, setSectionOffsets] = useState({});
+  const [visibleSheet, setVisibleSheet] = useState(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
   function handleSave() {
@@ -85,12 +86,20 @@ export function EventEditor({ title, initialForm, onSave }) {
             <FormTextField
               field="title"
               autoFocus={texts.title === ''}
-              returnKeyType="done"
+              returnKeyType={form.date === null ? 'next' : 'done'}
+              onSubmitEditing={form.date === null ? () => setVisibleSheet('date') : undefined}
               {...textProps}
             />,
           )}
           {renderSection('category', <CategoryField {...formProps} />)}
-          {renderSection('when', <DateFields {...formProps} />)}
+          {renderSection(
+            'when',
+            <DateFields
+              visibleSheet={visibleSheet}
+              onSheetChange={setVisibleSheet}
+              {...formProps}
+            />,
+          )}
           {renderSection('repeat', <RepeatFields {...formProps} />)}
           {renderSection('reminders', <ReminderFields {...formProps} />)}
           {renderSection('note', <FormTextField field="note" multiline {...textProps} />)}

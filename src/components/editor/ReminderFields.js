@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import {
   commitReminderDays,
@@ -11,15 +10,13 @@ import {
 import { MAX_REMINDER_COUNT } from '../../domain/limits';
 import { getOffsetHours } from '../../domain/reminders';
 import { useSettingsStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { formatReminder } from '../../i18n/eventText';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
+import { FieldHint } from './FieldHint';
 import { NumberCard } from './NumberCard';
 
 export const ReminderFields = memo(function ReminderFields({ form, onChange, invalidFields }) {
-  const { colors } = useTheme();
   const translator = useTranslator();
   const { getText, formatTime } = translator;
   const defaultTime = useSettingsStore((state) => state.defaultReminderTime);
@@ -68,11 +65,11 @@ export const ReminderFields = memo(function ReminderFields({ form, onChange, inv
         />
       )}
       {(isAtLimit || (form.reminders.length > 0 && form.time === null)) && (
-        <AppText variant="caption" color={colors.secondaryText} style={styles.hint}>
+        <FieldHint>
           {isAtLimit
             ? getText('editor.reminderLimit', { limit: MAX_REMINDER_COUNT })
             : getText('editor.reminderTime', { time: formatTime(defaultTime) })}
-        </AppText>
+        </FieldHint>
       )}
     </>
   );
@@ -97,7 +94,3 @@ function ReminderDaysCard({ form, onChange, invalidFields, onCommit }) {
     </NumberCard>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { paddingHorizontal: 4 },
-});

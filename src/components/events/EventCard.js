@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useOccurrenceTexts } from '../../hooks/useOccurrenceTexts';
 import { useDeviceStore } from '../../hooks/useStores';
@@ -16,10 +16,15 @@ import { openEvent } from './openEvent';
 
 export const CARD_SPACING = 12;
 
+/** In a narrower window, a countdown beside the title would squeeze it. */
+const MIN_UNSTACKED_WIDTH = 350;
+
 /** One occurrence in a list. It opens Event Detail unless given `onPress`; `caption` replaces the date. */
 export const EventCard = memo(function EventCard({ occurrence, caption, style, ...props }) {
   const { event } = occurrence;
   const { categories, colors, isLargeText } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_UNSTACKED_WIDTH;
+  const isStacked = isLargeText || isNarrow;
   const { base, text, tint } = categories[event.category];
   const dateFormat = useDeviceStore(({ today }) => selectShortDateFormat(occurrence.date, today));
   const { countdownText, dateText, accessibilityLabel } = useOccurrenceTexts(
@@ -41,11 +46,11 @@ export const EventCard = memo(function EventCard({ occurrence, caption, style, .
       />
       <CategoryTile category={event.category} size={isLargeText ? 40 : undefined} />
       <View style={styles.content}>
-        <View style={!isLargeText && styles.titleLine}>
+        <View style={!isStacked && styles.titleLine}>
           <AppText
             variant="bodyStrong"
             numberOfLines={isLargeText ? 4 : 2}
-            style={!isLargeText && styles.title}
+            style={!isStacked && styles.title}
           >
             {event.title}
           </AppText>
@@ -53,7 +58,7 @@ export const EventCard = memo(function EventCard({ occurrence, caption, style, .
             {countdownText}
           </AppText>
         </View>
-        <View style={styles.captionLine}>
+        <View style={[styles.captionLine, !isStacked && styles.alignedToEnd]}>
           <AppText variant="caption" color={colors.secondaryText} style={styles.caption}>
             {caption ?? dateText}
           </AppText>
@@ -85,9 +90,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: 8,
     rowGap: 4,
   },
-  caption: { maxWidth: '100%' },
+  alignedToEnd: { justifyContent: 'flex-end' },
+  caption: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -50,5 +50,5 @@ export function UpcomingBanners() {
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: CARD_SPACING, marginBottom: CARD_SPACING },
+  banners: { alignSelf: 'stretch', gap: CARD_SPACING, marginBottom: CARD_SPACING },
 });

@@ -20,6 +20,7 @@ export function UpcomingList() {
   const today = useDeviceStore((state) => state.today);
   const rows = useMemo(() => createUpcomingRows(occurrences, today), [occurrences, today]);
   const listRef = useTabListRef();
+  if (rows.length === 0) return <NothingUpcomingState />;
 
   return (
     <VirtualList
@@ -29,7 +30,6 @@ export function UpcomingList() {
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       ListHeaderComponent={UpcomingBanners}
-      ListEmptyComponent={NothingUpcomingState}
       bottomPadding={ADD_BUTTON_CLEARANCE}
     />
   );
@@ -52,6 +52,8 @@ function NothingUpcomingState() {
   const { getText } = useTranslator();
   return (
     <MessageState
+      header={<UpcomingBanners />}
+      bottomPadding={ADD_BUTTON_CLEARANCE}
       icon="hourglass-outline"
       title={getText('upcoming.noneTitle')}
       body={getText('upcoming.noneBody')}
