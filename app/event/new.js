@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { EventEditor } from '../../src/components/editor/EventEditor';
-import { isValidDate } from '../../src/domain/calendarDate';
-import { createEmptyForm } from '../../src/domain/eventForm';
-import { getCurrentOccurrence } from '../../src/domain/occurrences';
+import { isValidDate } from '../../src/domain/dates/calendarDate';
+import { getCurrentOccurrence } from '../../src/domain/dates/occurrences';
+import { createEmptyForm } from '../../src/domain/editor/eventForm';
 import { useServices } from '../../src/hooks/useRuntime';
 import { useEventStore, useTranslator } from '../../src/hooks/useStores';
 import { formatCountdown } from '../../src/i18n/eventText';

@@ -1,3 +1,4 @@
+import UnknownLinkScreen from '../+not-found';
 import { Button } from '../../src/components/common/Button';
 import { MessageState } from '../../src/components/common/MessageState';
 import { Screen } from '../../src/components/common/Screen';
@@ -6,7 +7,6 @@ import { openNewEvent } from '../../src/components/events/openEvent';
 import { WidgetEventChooser } from '../../src/components/widgets/WidgetEventChooser';
 import { useServices } from '../../src/hooks/useRuntime';
 import { useAgendaStore, useTranslator } from '../../src/hooks/useStores';
-import UnknownLinkScreen from '../+not-found';
 
 export default function WidgetEventScreen() {
   const { widgetStorage } = useServices();

@@ -1,7 +1,7 @@
 import seedrandom from 'seedrandom/lib/alea';
 
-import { addDays, splitDate } from '../../src/domain/calendarDate';
-import { getLocalDate, joinTime } from '../../src/domain/localTime';
+import { addDays, splitDate } from '../../src/domain/dates/calendarDate';
+import { getLocalDate, joinTime } from '../../src/domain/dates/localTime';
 
 const FIRST_NAMES = ['Sam', 'Lana', 'Aram', 'Zoë', 'Omar', 'Nora', 'أحمد', 'ليلى', 'هێمن', 'ژیان'];
 const LAST_NAMES = ['Karim', 'Miller', 'García', 'Aziz', 'Chen', 'الحسن', 'مەحموود', 'Okafor'];

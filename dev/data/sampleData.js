@@ -1,5 +1,5 @@
-import { addDays, addMonths, splitDate } from '../../src/domain/calendarDate';
-import { getLocalDate } from '../../src/domain/localTime';
+import { addDays, addMonths, splitDate } from '../../src/domain/dates/calendarDate';
+import { getLocalDate } from '../../src/domain/dates/localTime';
 
 /** Returns a family's dates, placed relative to `now`. */
 export function createSampleData(now) {

@@ -1,9 +1,9 @@
 import * as Calendar from 'expo-calendar';
 import { Platform } from 'react-native';
 
-import { addDays } from '../domain/calendarDate';
 import { getEntryPeriod, planAndroidEntries, planIosEntries } from '../domain/calendarEntries';
-import { toTimestamp } from '../domain/localTime';
+import { addDays } from '../domain/dates/calendarDate';
+import { toTimestamp } from '../domain/dates/localTime';
 
 const iosPlatform = {
   planEntries: planIosEntries,

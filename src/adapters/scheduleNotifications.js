@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { MINUTE_MS } from '../domain/localTime';
+import { MINUTE_MS } from '../domain/dates/localTime';
 
 export const CHANNEL_ID = 'reminders';
 

@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 
-import { SyncError } from '../domain/SyncError';
+import { SyncError } from '../domain/sync/SyncError';
 
 /** The module in modules/cloud-sync. It is null on Android and in Expo Go. */
 const cloudSync = requireOptionalNativeModule('CloudSync');

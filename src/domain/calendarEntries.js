@@ -4,9 +4,9 @@
  *
  * A plain RFC 5545 rule skips a month that lacks the start day, where the app uses the last day.
  */
-import { addDays, addMonths, splitDate } from './calendarDate';
-import { getLocalTime, HOUR_MS, toTimestamp } from './localTime';
-import { listOccurrenceDates } from './occurrences';
+import { addDays, addMonths, splitDate } from './dates/calendarDate';
+import { getLocalTime, HOUR_MS, toTimestamp } from './dates/localTime';
+import { listOccurrenceDates } from './dates/occurrences';
 
 /** How many years the rules with an occurrence count cover. */
 const HORIZON_YEARS = 50;

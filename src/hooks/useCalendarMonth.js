@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { addMonths, getMonthStart } from '../domain/calendarDate';
-import { canAddMonths, groupEventsByDate } from '../domain/calendarMonth';
-import { listLiveEvents } from '../domain/records';
+import { addMonths, getMonthStart } from '../domain/dates/calendarDate';
+import { listLiveEvents } from '../domain/events/records';
+import { canAddMonths, groupEventsByDate } from '../domain/lists/calendarMonth';
 import { useDeviceStore, useEventStore } from './useStores';
 
 /** The visible month and its events. It follows today's date unless the user chose another month. */

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { getCurrentOccurrence } from '../domain/occurrences';
+import { getCurrentOccurrence } from '../domain/dates/occurrences';
 import { useDeviceStore } from './useStores';
 
 export function useCurrentOccurrence(event) {

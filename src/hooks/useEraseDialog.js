@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { SyncError } from '../domain/SyncError';
+import { SyncError } from '../domain/sync/SyncError';
 import { formatError } from '../i18n/errorText';
 import { eraseAllData } from '../services/eraseData';
 import { useAsyncAction } from './useAsyncAction';

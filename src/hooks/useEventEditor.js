@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { findInvalidFormFields, toEventInput } from '../domain/eventForm';
+import { findInvalidFormFields, toEventInput } from '../domain/editor/eventForm';
 import { useAsyncAction } from './useAsyncAction';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useErrorToast } from './useErrorToast';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { createOccurrenceFilter } from '../domain/eventSearch';
+import { createOccurrenceFilter } from '../domain/lists/eventSearch';
 import { useAgendaStore } from './useStores';
 
 /** Returns the `{ upcoming, past }` occurrences that match `filter`, a `{ query, category }`. */

@@ -1,4 +1,9 @@
-import { addGiftIdea, deleteGiftIdea, editGiftIdea, setGiftIdeaBought } from '../domain/giftIdeas';
+import {
+  addGiftIdea,
+  deleteGiftIdea,
+  editGiftIdea,
+  setGiftIdeaBought,
+} from '../domain/events/giftIdeas';
 import { useEventStore } from './useStores';
 
 /** Returns the functions that store changes to the gift ideas of `eventId`. Each can reject. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getActiveReminders } from '../domain/reminders';
+import { getActiveReminders } from '../domain/events/reminders';
 import { restoreBackup } from '../services/backup';
 import { useAsyncAction } from './useAsyncAction';
 import { useErrorToast } from './useErrorToast';

@@ -1,6 +1,6 @@
-import { getAge } from '../domain/age';
-import { countDays } from '../domain/calendarDate';
-import { getLocalDate } from '../domain/localTime';
+import { getAge } from '../domain/dates/age';
+import { countDays } from '../domain/dates/calendarDate';
+import { getLocalDate } from '../domain/dates/localTime';
 
 function formatRelativeDay({ getText, formatDate }, { date, fireAt }) {
   const dayCount = countDays(getLocalDate(fireAt), date);

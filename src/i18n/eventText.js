@@ -1,8 +1,8 @@
 /** The words for an event's countdown, age, date, repeat and reminders. */
-import { getAge } from '../domain/age';
-import { countDays, splitDate } from '../domain/calendarDate';
-import { getCountdown } from '../domain/countdown';
-import { getLocalDate, getLocalTime } from '../domain/localTime';
+import { getAge } from '../domain/dates/age';
+import { countDays, splitDate } from '../domain/dates/calendarDate';
+import { getCountdown } from '../domain/dates/countdown';
+import { getLocalDate, getLocalTime } from '../domain/dates/localTime';
 
 export function formatCountdown({ getText }, occurrence, now) {
   const { scale, count } = getCountdown(occurrence, now);

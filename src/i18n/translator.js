@@ -6,8 +6,8 @@ import {
 } from 'make-plural/cardinals';
 import { en as getEnglishOrdinalForm } from 'make-plural/ordinals';
 
-import { splitDate, toDayjs } from '../domain/calendarDate';
-import { splitTime } from '../domain/localTime';
+import { splitDate, toDayjs } from '../domain/dates/calendarDate';
+import { splitTime } from '../domain/dates/localTime';
 import { getTextDirection, toArabicIndicDigits } from '../domain/text';
 import { getCalendarNames } from './calendarNames';
 import { getLanguageDirection } from './languages';

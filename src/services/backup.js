@@ -1,9 +1,9 @@
 import { AppError } from '../domain/AppError';
-import { PREFERENCE_NAMES, serializeBackup } from '../domain/backupFile';
-import { planRecordChanges, resolveRecordIds } from '../domain/backupMerge';
+import { PREFERENCE_NAMES, serializeBackup } from '../domain/backup/backupFile';
+import { planRecordChanges, resolveRecordIds } from '../domain/backup/backupMerge';
+import { getLocalDate } from '../domain/dates/localTime';
+import { assertEventCapacity, listLiveRecords } from '../domain/events/records';
 import { MAX_FILE_BYTE_COUNT, MAX_FILE_MEGABYTES } from '../domain/limits';
-import { getLocalDate } from '../domain/localTime';
-import { assertEventCapacity, listLiveRecords } from '../domain/records';
 import { SETTING_KEY_PREFIX } from '../store/storageKeys';
 
 /** Opens the share sheet with a backup file. Rejects if a restore would refuse that file. */

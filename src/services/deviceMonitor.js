@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../domain/localTime';
+import { MINUTE_MS } from '../domain/dates/localTime';
 import { combineCleanups } from './combineCleanups';
 
 /** Refreshes the device store at the start of every minute and on each return to the foreground. */

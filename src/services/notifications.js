@@ -1,5 +1,5 @@
-import { planAlerts } from '../domain/alerts';
-import { listLiveRecords } from '../domain/records';
+import { planAlerts } from '../domain/events/alerts';
+import { listLiveRecords } from '../domain/events/records';
 import { formatAlertBody } from '../i18n/alertText';
 import { subscribeToFields } from '../store/subscribeToFields';
 import { combineCleanups } from './combineCleanups';

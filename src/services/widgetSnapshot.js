@@ -1,7 +1,7 @@
-import { getAge } from '../domain/age';
-import { getLocalDate, toTimestamp } from '../domain/localTime';
-import { listWidgetItems } from '../domain/widgetItems';
-import { createWidgetTimeline, formatFloatingTimestamp } from '../domain/widgetTimeline';
+import { getAge } from '../domain/dates/age';
+import { getLocalDate, toTimestamp } from '../domain/dates/localTime';
+import { listWidgetItems } from '../domain/widgets/widgetItems';
+import { createWidgetTimeline, formatFloatingTimestamp } from '../domain/widgets/widgetTimeline';
 import {
   formatAge,
   formatCountdown,

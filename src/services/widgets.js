@@ -1,4 +1,4 @@
-import { listLiveEvents } from '../domain/records';
+import { listLiveEvents } from '../domain/events/records';
 import { subscribeToFields } from '../store/subscribeToFields';
 import { combineCleanups } from './combineCleanups';
 import { createSerialTask } from './serialTask';

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { compareOccurrences, getCurrentOccurrence, hasPassed } from '../domain/occurrences';
-import { listLiveEvents } from '../domain/records';
+import { compareOccurrences, getCurrentOccurrence, hasPassed } from '../domain/dates/occurrences';
+import { listLiveEvents } from '../domain/events/records';
 
 /**
  * Derives one occurrence per live event: `upcoming`, nearest first, and `past`, newest first.

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { getLocalDate } from '../domain/localTime';
+import { getLocalDate } from '../domain/dates/localTime';
 import { findSupportedLanguage } from '../i18n/languages';
 
 /** The time and the device's regional settings, as of the last minute tick or foreground event. */

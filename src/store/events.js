@@ -1,9 +1,14 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { rebaseInput } from '../domain/rebaseInput';
-import { assertEventCapacity, createRecord, editRecord, setRecordDeleted } from '../domain/records';
-import { recordSchema } from '../domain/schemas';
+import { rebaseInput } from '../domain/editor/rebaseInput';
+import {
+  assertEventCapacity,
+  createRecord,
+  editRecord,
+  setRecordDeleted,
+} from '../domain/events/records';
+import { recordSchema } from '../domain/events/schemas';
 import { encodeValue, readValues } from './storageFormat';
 import { EVENT_KEY_PREFIX } from './storageKeys';
 

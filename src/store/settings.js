@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
-import { settingsSchema } from '../domain/schemas';
+import { settingsSchema } from '../domain/events/schemas';
 import { encodeValue, readValues } from './storageFormat';
 import { SETTING_KEY_PREFIX } from './storageKeys';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listLiveEvents } from '../../src/domain/records';
+import { listLiveEvents } from '../../src/domain/events/records';
 import { advanceTime, enterText, pressControl, renderApp, resumeAppAt } from '../support/renderApp';
 import { parseLocalTime } from '../support/time';
 

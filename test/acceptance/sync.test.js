@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createEventInput } from '../../src/domain/records';
+import { createEventInput } from '../../src/domain/events/records';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../src/hooks/useEraseDialog';
 import { createFakeICloudAccount } from '../fakes/iCloudAccount';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 
 import { scheduleNotifications } from '../../src/adapters/scheduleNotifications';
-import { HOUR_MS, MINUTE_MS } from '../../src/domain/localTime';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/dates/localTime';
 
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DATE: 'date' },

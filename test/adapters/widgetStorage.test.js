@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+
 import { Platform } from 'react-native';
 
 /** Loads the adapter and the real library on `nativeModule`, which Android does not have. */

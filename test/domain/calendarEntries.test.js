@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 import { RRule } from 'rrule';
 
-import { addMonths, clampDate } from '../../src/domain/calendarDate';
 import {
   getEntryPeriod,
   planAndroidEntries,
   planIosEntries,
 } from '../../src/domain/calendarEntries';
-import { findOccurrenceDate, listOccurrenceDates } from '../../src/domain/occurrences';
+import { addMonths, clampDate } from '../../src/domain/dates/calendarDate';
+import { findOccurrenceDate, listOccurrenceDates } from '../../src/domain/dates/occurrences';
 import { createEvent } from '../support/factories';
 import { parseLocalTime } from '../support/time';
 

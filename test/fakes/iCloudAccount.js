@@ -1,4 +1,4 @@
-import { SyncError } from '../../src/domain/SyncError';
+import { SyncError } from '../../src/domain/sync/SyncError';
 
 /**
  * The server side of one iCloud account, which fake sync stores share. `zone.entries` maps an event

@@ -1,4 +1,4 @@
-import { SyncError } from '../../src/domain/SyncError';
+import { SyncError } from '../../src/domain/sync/SyncError';
 import { createEmitter } from './emitter';
 import { createFakeICloudAccount } from './iCloudAccount';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createEventInput } from '../../src/domain/records';
+import { createEventInput } from '../../src/domain/events/records';
 import { listCardTitles } from '../support/eventCards';
 import { advanceTime, enterText, pressControl, renderApp } from '../support/renderApp';
 

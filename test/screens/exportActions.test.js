@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
-import { createEventInput } from '../../src/domain/records';
+import { createEventInput } from '../../src/domain/events/records';
 import { pressControl, renderApp } from '../support/renderApp';
 
 const SAM = { id: 'sam', title: 'Sam', date: '2000-03-05', repeat: 'yearly' };

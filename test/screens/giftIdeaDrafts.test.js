@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { deleteGiftIdea } from '../../src/domain/giftIdeas';
+import { deleteGiftIdea } from '../../src/domain/events/giftIdeas';
 import {
   changeCategory,
   enterEditedText,

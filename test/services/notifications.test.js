@@ -1,4 +1,4 @@
-import { createEventInput } from '../../src/domain/records';
+import { createEventInput } from '../../src/domain/events/records';
 import { flushTasks, startRuntime } from '../support/startRuntime';
 import { parseLocalTime } from '../support/time';
 

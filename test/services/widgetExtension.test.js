@@ -1,7 +1,7 @@
 /** Compares the source of the widget extension with the JavaScript that it must agree with. */
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { CATEGORIES } from '../../src/domain/categories';
+import { CATEGORIES } from '../../src/domain/events/categories';
 import { CATEGORY_STYLES } from '../../src/theme/categoryStyles';
 import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/colors';
 import targetConfig from '../../targets/widget/expo-target.config';

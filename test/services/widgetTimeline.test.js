@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
 import { generateDataSet } from '../../dev/data/generateDataSet';
-import { addDays } from '../../src/domain/calendarDate';
-import { joinTime, toTimestamp } from '../../src/domain/localTime';
-import { compareOccurrences, findNextOccurrence } from '../../src/domain/occurrences';
-import { INTERVAL_UNITS, REPEATS } from '../../src/domain/schemas';
+import { addDays } from '../../src/domain/dates/calendarDate';
+import { joinTime, toTimestamp } from '../../src/domain/dates/localTime';
+import { compareOccurrences, findNextOccurrence } from '../../src/domain/dates/occurrences';
+import { INTERVAL_UNITS, REPEATS } from '../../src/domain/events/schemas';
 import { formatCountdown } from '../../src/i18n/eventText';
 import { createTranslator } from '../../src/i18n/translator';
 import { createTestSnapshot } from '../support/createTestSnapshot';

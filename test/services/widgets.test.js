@@ -1,5 +1,5 @@
-import { HOUR_MS } from '../../src/domain/localTime';
-import { createEventInput } from '../../src/domain/records';
+import { HOUR_MS } from '../../src/domain/dates/localTime';
+import { createEventInput } from '../../src/domain/events/records';
 import { eraseAllData } from '../../src/services/eraseData';
 import { createRuntime } from '../../src/services/runtime';
 import { createFakeServices } from '../fakes/services';

@@ -1,4 +1,4 @@
-import { createEventInput } from '../../src/domain/records';
+import { createEventInput } from '../../src/domain/events/records';
 import { createEventStore } from '../../src/store/events';
 import { createFakeServices } from '../fakes/services';
 import { createTestRecord } from '../support/factories';

@@ -1,4 +1,4 @@
-import { parseBackup, serializeBackup } from '../../src/domain/backupFile';
+import { parseBackup, serializeBackup } from '../../src/domain/backup/backupFile';
 import { shareBackup } from '../../src/services/backup';
 import { DEFAULT_SETTINGS } from '../../src/store/settings';
 import { createTestRecord } from './factories';

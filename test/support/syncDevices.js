@@ -1,12 +1,12 @@
 /** Helpers for tests in which each device is a runtime on a shared fake iCloud account. */
-import { DAY_MS } from '../../src/domain/calendarDate';
+import { DAY_MS } from '../../src/domain/dates/calendarDate';
 import {
   applyLocalChanges,
   createEventInput,
   listLiveRecords,
   listRows,
   updateRow,
-} from '../../src/domain/records';
+} from '../../src/domain/events/records';
 import { decodePayload } from '../../src/services/sync/payload';
 import { createFakeICloudAccount } from '../fakes/iCloudAccount';
 import { flushTasks, startRuntime } from './startRuntime';

@@ -2,10 +2,10 @@
  * Three devices on one fake account, for the convergence test. A device is the sync service and its
  * stores alone, and syncs only on a `sync` command, so a history is cheap and reproducible.
  */
-import { DAY_MS } from '../../src/domain/calendarDate';
-import { addGiftIdea } from '../../src/domain/giftIdeas';
-import { createEventInput, isRowUnsent, listRows } from '../../src/domain/records';
-import { SyncError } from '../../src/domain/SyncError';
+import { DAY_MS } from '../../src/domain/dates/calendarDate';
+import { addGiftIdea } from '../../src/domain/events/giftIdeas';
+import { createEventInput, isRowUnsent, listRows } from '../../src/domain/events/records';
+import { SyncError } from '../../src/domain/sync/SyncError';
 import { createSyncService } from '../../src/services/sync/syncService';
 import { createEventStore } from '../../src/store/events';
 import { createSettingsStore } from '../../src/store/settings';

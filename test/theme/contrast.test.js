@@ -1,4 +1,4 @@
-import { CATEGORIES } from '../../src/domain/categories';
+import { CATEGORIES } from '../../src/domain/events/categories';
 import { DARK_THEME, LIGHT_THEME } from '../../src/theme/themes';
 
 const MIN_CONTRAST_RATIO = 4.5;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { EventEditor } from '../../../src/components/editor/EventEditor';
 import { EventNotFound } from '../../../src/components/events/EventNotFound';
-import { createFormFromRecord, toEventInput } from '../../../src/domain/eventForm';
+import { createFormFromRecord, toEventInput } from '../../../src/domain/editor/eventForm';
 import { useLiveRecord } from '../../../src/hooks/useLiveRecord';
 import { useEventStore, useTranslator } from '../../../src/hooks/useStores';
 

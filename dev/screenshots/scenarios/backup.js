@@ -1,5 +1,5 @@
-import { serializeBackup } from '../../../src/domain/backupFile';
-import { DAY_MS } from '../../../src/domain/calendarDate';
+import { serializeBackup } from '../../../src/domain/backup/backupFile';
+import { DAY_MS } from '../../../src/domain/dates/calendarDate';
 import { DEFAULT_SETTINGS } from '../../../src/store/settings';
 import { createTestRecord } from '../../../test/support/factories';
 import { PREVIEW_NOW } from '../../browser/previewBrowser';

@@ -1,4 +1,4 @@
-import { CATEGORIES } from '../../../src/domain/categories';
+import { CATEGORIES } from '../../../src/domain/events/categories';
 import { toArabicIndicDigits } from '../../../src/domain/text';
 import { getStableBox } from '../../browser/touch';
 import { clickControl, LONG_TITLE } from '../actions';

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { CATEGORIES } from '../../domain/categories';
+import { CATEGORIES } from '../../domain/events/categories';
 import { useTranslator } from '../../hooks/useStores';
 import { GUTTER } from '../../theme/layout';
 import { Chip } from '../common/Chip';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createAllRows } from '../../domain/eventSearch';
+import { createAllRows } from '../../domain/lists/eventSearch';
 import { useFilteredAgenda } from '../../hooks/useFilteredAgenda';
 import { useTranslator } from '../../hooks/useStores';
 import { useTabListRef } from '../../hooks/useTabListRef';

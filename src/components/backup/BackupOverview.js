@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { parseBackup, toBackupRecord } from '../../domain/backupFile';
-import { listLiveRecords } from '../../domain/records';
+import { parseBackup, toBackupRecord } from '../../domain/backup/backupFile';
+import { listLiveRecords } from '../../domain/events/records';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useEventStore, useTranslator } from '../../hooks/useStores';

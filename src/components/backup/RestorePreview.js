@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getLocalDate, getLocalTime } from '../../domain/localTime';
+import { getLocalDate, getLocalTime } from '../../domain/dates/localTime';
 import { useTranslator } from '../../hooks/useStores';
 import { Banner } from '../common/Banner';
 import { SectionLabel } from '../common/Section';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { splitDate } from '../../domain/calendarDate';
+import { splitDate } from '../../domain/dates/calendarDate';
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';

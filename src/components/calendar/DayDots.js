@@ -1,6 +1,6 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { MAX_DOT_COUNT, selectDotCategories } from '../../domain/calendarMonth';
+import { MAX_DOT_COUNT, selectDotCategories } from '../../domain/lists/calendarMonth';
 import { useTheme } from '../../hooks/useTheme';
 
 const DOT_RADIUS = 3;

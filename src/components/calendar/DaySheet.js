@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { splitDate } from '../../domain/calendarDate';
+import { splitDate } from '../../domain/dates/calendarDate';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { GUTTER, SIZES } from '../../theme/layout';

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { listMonthWeeks, listWeekdays } from '../../domain/calendarMonth';
+import { listMonthWeeks, listWeekdays } from '../../domain/lists/calendarMonth';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';

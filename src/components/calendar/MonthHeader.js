@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-import { splitDate } from '../../domain/calendarDate';
-import { canAddMonths } from '../../domain/calendarMonth';
+import { splitDate } from '../../domain/dates/calendarDate';
+import { canAddMonths } from '../../domain/lists/calendarMonth';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTranslator } from '../../hooks/useStores';
 import { IconButton } from '../common/IconButton';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createMonthRows } from '../../domain/calendarMonth';
+import { createMonthRows } from '../../domain/lists/calendarMonth';
 import { useTranslator } from '../../hooks/useStores';
 import { useTabListRef } from '../../hooks/useTabListRef';
 import { GUTTER } from '../../theme/layout';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { createOccurrence } from '../../domain/occurrences';
+import { createOccurrence } from '../../domain/dates/occurrences';
 import { EventCard } from '../events/EventCard';
 
 /** An `EventCard` for the occurrence of `event` on `date`. */

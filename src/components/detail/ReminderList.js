@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { findNextAlert } from '../../domain/alerts';
-import { getActiveReminders } from '../../domain/reminders';
+import { findNextAlert } from '../../domain/events/alerts';
+import { getActiveReminders } from '../../domain/events/reminders';
 import { useDeviceStore, useSettingsStore, useTranslator } from '../../hooks/useStores';
 import { formatInstant, formatReminder } from '../../i18n/eventText';
 import { RowGroup } from '../common/Card';

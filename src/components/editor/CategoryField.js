@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
-import { CATEGORIES } from '../../domain/categories';
-import { setFormCategory } from '../../domain/eventForm';
+import { setFormCategory } from '../../domain/editor/eventForm';
+import { CATEGORIES } from '../../domain/events/categories';
 import { useDeviceStore } from '../../hooks/useStores';
 import { ChipGroup } from '../common/Chip';
 import { CategoryChip } from '../events/CategoryChip';

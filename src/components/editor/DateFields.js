@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { isBirthdayOrAnniversary } from '../../domain/categories';
-import { setFormDate, setFormTime } from '../../domain/eventForm';
+import { setFormDate, setFormTime } from '../../domain/editor/eventForm';
+import { isBirthdayOrAnniversary } from '../../domain/events/categories';
 import { useDeviceStore, useSettingsStore, useTranslator } from '../../hooks/useStores';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';

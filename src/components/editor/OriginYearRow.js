@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { splitDate } from '../../domain/calendarDate';
-import { findInvalidFormFields, toEventInput } from '../../domain/eventForm';
-import { getCurrentOccurrence } from '../../domain/occurrences';
+import { splitDate } from '../../domain/dates/calendarDate';
+import { getCurrentOccurrence } from '../../domain/dates/occurrences';
+import { findInvalidFormFields, toEventInput } from '../../domain/editor/eventForm';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { formatAge } from '../../i18n/eventText';

@@ -6,9 +6,9 @@ import {
   hasValidReminderDays,
   listReminderOptions,
   toggleReminder,
-} from '../../domain/eventForm';
+} from '../../domain/editor/eventForm';
+import { getOffsetHours } from '../../domain/events/reminders';
 import { MAX_REMINDER_COUNT } from '../../domain/limits';
-import { getOffsetHours } from '../../domain/reminders';
 import { useSettingsStore, useTranslator } from '../../hooks/useStores';
 import { formatReminder } from '../../i18n/eventText';
 import { Button } from '../common/Button';

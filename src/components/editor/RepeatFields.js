@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
-import { setFormRepeat } from '../../domain/eventForm';
-import { INTERVAL_UNITS, REPEATS } from '../../domain/schemas';
+import { setFormRepeat } from '../../domain/editor/eventForm';
+import { INTERVAL_UNITS, REPEATS } from '../../domain/events/schemas';
 import { useTranslator } from '../../hooks/useStores';
 import { Chip, ChipGroup } from '../common/Chip';
 import { NumberCard } from './NumberCard';

@@ -1,4 +1,4 @@
-import { getAge } from '../../domain/age';
+import { getAge } from '../../domain/dates/age';
 import { useAgeText } from '../../hooks/useAgeText';
 import { useTheme } from '../../hooks/useTheme';
 import { Badge } from '../common/Badge';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { findTextError } from '../../domain/giftIdeas';
+import { findTextError } from '../../domain/events/giftIdeas';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGiftIdeaActions } from '../../hooks/useGiftIdeaActions';
 import { useHaptics } from '../../hooks/useHaptics';

@@ -1,5 +1,5 @@
-import { isBirthdayOrAnniversary } from '../../domain/categories';
-import { compareGiftIdeas } from '../../domain/giftIdeas';
+import { isBirthdayOrAnniversary } from '../../domain/events/categories';
+import { compareGiftIdeas } from '../../domain/events/giftIdeas';
 import { useGiftIdeaDrafts } from '../../hooks/useGiftIdeaDrafts';
 import { useTranslator } from '../../hooks/useStores';
 import { RowGroup } from '../common/Card';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { findCapacityError, findTextError } from '../../domain/giftIdeas';
+import { findCapacityError, findTextError } from '../../domain/events/giftIdeas';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGiftIdeaActions } from '../../hooks/useGiftIdeaActions';
 import { useHaptics } from '../../hooks/useHaptics';

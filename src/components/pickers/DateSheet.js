@@ -7,7 +7,7 @@ import {
   isValidDate,
   joinDate,
   splitDate,
-} from '../../domain/calendarDate';
+} from '../../domain/dates/calendarDate';
 import { MAX_YEAR, MIN_YEAR } from '../../domain/limits';
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { padNumber } from '../../domain/calendarDate';
-import { joinTime, splitTime } from '../../domain/localTime';
+import { padNumber } from '../../domain/dates/calendarDate';
+import { joinTime, splitTime } from '../../domain/dates/localTime';
 import { useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { PickerSheet } from './PickerSheet';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { LANGUAGE_SETTINGS } from '../../domain/schemas';
+import { LANGUAGE_SETTINGS } from '../../domain/events/schemas';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { GUTTER } from '../../theme/layout';

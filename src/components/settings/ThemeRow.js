@@ -1,4 +1,4 @@
-import { THEME_SETTINGS } from '../../domain/schemas';
+import { THEME_SETTINGS } from '../../domain/events/schemas';
 import { useTranslator } from '../../hooks/useStores';
 import { OptionSettingRow } from './OptionSettingRow';
 

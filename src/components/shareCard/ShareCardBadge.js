@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getAge } from '../../domain/age';
+import { getAge } from '../../domain/dates/age';
 import { useAgeText } from '../../hooks/useAgeText';
 import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { splitDate } from '../../domain/calendarDate';
-import { createUpcomingRows } from '../../domain/upcoming';
+import { splitDate } from '../../domain/dates/calendarDate';
+import { createUpcomingRows } from '../../domain/lists/upcoming';
 import { useAgendaStore, useDeviceStore, useTranslator } from '../../hooks/useStores';
 import { useTabListRef } from '../../hooks/useTabListRef';
 import { Button } from '../common/Button';

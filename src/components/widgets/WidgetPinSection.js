@@ -1,4 +1,4 @@
-import { hasPassed } from '../../domain/occurrences';
+import { hasPassed } from '../../domain/dates/occurrences';
 import { usePinnedEvent } from '../../hooks/usePinnedEvent';
 import { useServices } from '../../hooks/useRuntime';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';

@@ -3,8 +3,8 @@
  * can be imported. A problem is `{ id, title, cause, value, rowNumber }`: an entry that cannot be
  * imported, with the offending `value` and its `rowNumber` where there is one.
  */
-import { joinDate, splitDate } from '../calendarDate';
-import { createEventInput, listLiveEvents } from '../records';
+import { joinDate, splitDate } from '../dates/calendarDate';
+import { createEventInput, listLiveEvents } from '../events/records';
 import { createQueryMatcher, foldText } from '../text';
 import { isExistingDay } from './dateText';
 

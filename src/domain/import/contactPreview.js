@@ -1,6 +1,6 @@
-import { splitDate } from '../calendarDate';
+import { splitDate } from '../dates/calendarDate';
+import { compareStrings } from '../events/ordering';
 import { MAX_TITLE_LENGTH, MIN_YEAR } from '../limits';
-import { compareStrings } from '../ordering';
 import { isWithinLength } from '../text';
 import { createBaseDate, createCandidate, createPreview, normalizeTitle } from './candidates';
 import { isExistingDay, parseDateText, resolveDate } from './dateText';

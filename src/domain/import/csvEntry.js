@@ -1,6 +1,6 @@
 /** Turns one date cell and the rest of its row into a candidate or a problem. */
-import { addMonths } from '../calendarDate';
-import { isBirthdayOrAnniversary } from '../categories';
+import { addMonths } from '../dates/calendarDate';
+import { isBirthdayOrAnniversary } from '../events/categories';
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, MAX_YEAR, MIN_YEAR } from '../limits';
 import { isWithinLength, parseInteger } from '../text';
 import { createBaseDate, createCandidate, normalizeTitle } from './candidates';

@@ -3,7 +3,7 @@
  * `dayFirst` and `monthFirst` hold `{ year, month, day }` for each date order, or null if the text
  * is no date in that order. `year` and `time` are null if absent. `cause` is set if both orders fail.
  */
-import { clampDate, joinDate } from '../calendarDate';
+import { clampDate, joinDate } from '../dates/calendarDate';
 import { foldText } from '../text';
 import { findMonth, isIgnoredWord } from './dateWords';
 import { parseTimeText } from './timeText';

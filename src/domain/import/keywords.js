@@ -1,6 +1,6 @@
 import { foldText } from '../text';
 
-/** Like `foldText`, and also ignores spaces, punctuation, the Arabic article and Sorani variants. */
+/** Like `foldText`, and also ignores spaces, punctuation, the Arabic article and a doubled waw. */
 export function toKeyword(text) {
   if (text === '') return text;
   return foldText(text)

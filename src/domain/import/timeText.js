@@ -1,4 +1,4 @@
-import { joinTime } from '../localTime';
+import { joinTime } from '../dates/localTime';
 import { foldText } from '../text';
 import { createKeywordLookup } from './keywords';
 

@@ -1,6 +1,6 @@
-import { mergeRecord } from '../../domain/merge';
-import { indexById, isRowUnsent } from '../../domain/records';
-import { applyPurgedDeletions } from '../../domain/tombstones';
+import { indexById, isRowUnsent } from '../../domain/events/records';
+import { mergeRecord } from '../../domain/sync/merge';
+import { applyPurgedDeletions } from '../../domain/sync/tombstones';
 
 /**
  * Merges what iCloud is known to hold into the event store. A change is `{ id, rows }`, with

@@ -1,5 +1,5 @@
-import { listRows } from '../../domain/records';
-import { isExpiredTombstone, listDeletions, purgeChildRows } from '../../domain/tombstones';
+import { listRows } from '../../domain/events/records';
+import { isExpiredTombstone, listDeletions, purgeChildRows } from '../../domain/sync/tombstones';
 import { readSyncState, updateSyncState } from './syncState';
 
 /** Purges expired tombstones while sync is off. With sync on, the push purges them. */

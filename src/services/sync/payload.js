@@ -1,7 +1,7 @@
 /** One remote record holds an event and all its child rows, so no child row arrives alone. */
 import * as v from 'valibot';
 
-import { recordSchema } from '../../domain/schemas';
+import { recordSchema } from '../../domain/events/schemas';
 
 /** Raise it with any new field: an older app would drop that field when it rewrites the payload. */
 const PAYLOAD_VERSION = 1;

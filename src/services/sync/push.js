@@ -1,5 +1,5 @@
-import { hasUnsentRows, isRowUnsent, listRows } from '../../domain/records';
-import { isExpiredTombstone, purgeChildRows } from '../../domain/tombstones';
+import { hasUnsentRows, isRowUnsent, listRows } from '../../domain/events/records';
+import { isExpiredTombstone, purgeChildRows } from '../../domain/sync/tombstones';
 import { applyChanges } from './applyChanges';
 import { encodePayload } from './payload';
 

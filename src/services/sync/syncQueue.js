@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { SyncError } from '../../domain/SyncError';
+import { SyncError } from '../../domain/sync/SyncError';
 
 const REQUEST_NAMES = ['getStatus', 'getManifest', 'createZone', 'pullChanges', 'pushChanges'];
 

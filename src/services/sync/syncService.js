@@ -1,5 +1,5 @@
-import { hasUnsentRows } from '../../domain/records';
-import { SyncError } from '../../domain/SyncError';
+import { hasUnsentRows } from '../../domain/events/records';
+import { SyncError } from '../../domain/sync/SyncError';
 import { combineCleanups } from '../combineCleanups';
 import { purgeLocalTombstones } from './localPurge';
 import { pullRecords } from './pull';

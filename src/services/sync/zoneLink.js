@@ -3,8 +3,8 @@
  * and in a zone that was deleted and created again. Every push replaces `revision`.
  */
 import { AppError } from '../../domain/AppError';
-import { markRecordUnsent } from '../../domain/records';
-import { SyncError } from '../../domain/SyncError';
+import { markRecordUnsent } from '../../domain/events/records';
+import { SyncError } from '../../domain/sync/SyncError';
 import { readSyncState, updateSyncState } from './syncState';
 
 async function linkZone({ remote, storage, events }) {

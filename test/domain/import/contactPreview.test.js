@@ -1,6 +1,6 @@
+import { listOccurrenceDates } from '../../../src/domain/dates/occurrences';
 import { findAddedIds, searchCandidates } from '../../../src/domain/import/candidates';
 import { createContactPreview } from '../../../src/domain/import/contactPreview';
-import { listOccurrenceDates } from '../../../src/domain/occurrences';
 import { createTestRecord } from '../../support/factories';
 
 function previewContacts(...contacts) {

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { CATEGORIES } from '../../../src/domain/categories';
+import { CATEGORIES } from '../../../src/domain/events/categories';
+import { findInvalidFields } from '../../../src/domain/events/schemas';
 import { findAddedIds } from '../../../src/domain/import/candidates';
 import { findCategory, parseRepeatText } from '../../../src/domain/import/csvValues';
-import { findInvalidFields } from '../../../src/domain/schemas';
 import { formatRepeat } from '../../../src/i18n/eventText';
 import { createTranslator } from '../../../src/i18n/translator';
 import { previewCsv } from '../../support/csv';

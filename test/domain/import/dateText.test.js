@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { addDays, splitDate } from '../../../src/domain/calendarDate';
+import { addDays, splitDate } from '../../../src/domain/dates/calendarDate';
 import { findDateOrder, parseDateText, resolveDate } from '../../../src/domain/import/dateText';
 import { parseTimeText } from '../../../src/domain/import/timeText';
 import { createTranslator } from '../../../src/i18n/translator';

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { parseBackup } from '../../../src/domain/backupFile';
-import { addDays } from '../../../src/domain/calendarDate';
-import { CATEGORIES } from '../../../src/domain/categories';
-import { listLiveRecords, listRows } from '../../../src/domain/records';
-import { getOffsetHours, PRESET_REMINDER_KINDS } from '../../../src/domain/reminders';
-import * as schemas from '../../../src/domain/schemas';
+import { parseBackup } from '../../../src/domain/backup/backupFile';
+import { addDays } from '../../../src/domain/dates/calendarDate';
+import { CATEGORIES } from '../../../src/domain/events/categories';
+import { listLiveRecords, listRows } from '../../../src/domain/events/records';
+import { getOffsetHours, PRESET_REMINDER_KINDS } from '../../../src/domain/events/reminders';
+import * as schemas from '../../../src/domain/events/schemas';
 import { planRestore, restoreBackup, shareBackup } from '../../../src/services/backup';
 import { eraseAllData } from '../../../src/services/eraseData';
 import { pickTextFile } from '../../../src/services/pickTextFile';

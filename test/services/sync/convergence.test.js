@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { indexById, listRows } from '../../../src/domain/records';
+import { indexById, listRows } from '../../../src/domain/events/records';
 import { getSyncStatus, listRemoteRecords } from '../../support/syncDevices';
 import {
   ACTIONS,

@@ -1,5 +1,5 @@
-import { createEventInput } from '../../../src/domain/records';
-import { getActiveReminders } from '../../../src/domain/reminders';
+import { createEventInput } from '../../../src/domain/events/records';
+import { getActiveReminders } from '../../../src/domain/events/reminders';
 import { createFakeICloudAccount } from '../../fakes/iCloudAccount';
 import { createFakeStorage } from '../../fakes/storage';
 import { startRuntime } from '../../support/startRuntime';

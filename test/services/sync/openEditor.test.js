@@ -1,6 +1,6 @@
 /** The phone's editor is open while sync delivers an edit from the tablet. */
-import { createFormFromRecord, toEventInput } from '../../../src/domain/eventForm';
-import { getActiveReminders } from '../../../src/domain/reminders';
+import { createFormFromRecord, toEventInput } from '../../../src/domain/editor/eventForm';
+import { getActiveReminders } from '../../../src/domain/events/reminders';
 import { getRecord, startSyncedDevices, syncDevices } from '../../support/syncDevices';
 
 function createReminders(dayCounts) {

@@ -1,4 +1,4 @@
-import { SyncError } from '../../../src/domain/SyncError';
+import { SyncError } from '../../../src/domain/sync/SyncError';
 import { createFakeICloudAccount } from '../../fakes/iCloudAccount';
 import {
   addEvent,
