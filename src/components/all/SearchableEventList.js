@@ -44,8 +44,6 @@ export function SearchableEventList() {
           ref={listRef}
           data={rows}
           renderItem={renderRow}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
           bottomPadding={ADD_BUTTON_CLEARANCE}
         />
       )}

@@ -98,8 +98,6 @@ export function ImportList({ source, preview, selection, header }) {
         ref={listRef}
         data={rows}
         renderItem={({ item: row }) => rowRenderers[row.type](row.item)}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
         ListHeaderComponent={isSearching ? null : notices}
         ListEmptyComponent={NoCandidateMatchState}
       />

@@ -27,8 +27,6 @@ export function UpcomingList() {
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
       ListHeaderComponent={UpcomingBanners}
       bottomPadding={ADD_BUTTON_CLEARANCE}
     />
