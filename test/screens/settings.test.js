@@ -153,7 +153,7 @@ describe('the notification row', () => {
 
 test.each([
   ['Import birthdays', '/import/contacts'],
-  ['Import from a spreadsheet', '/import/file'],
+  ['Import from a file', '/import/file'],
   ['Back up or restore', '/settings/backup'],
   ['About and privacy', '/settings/about'],
 ])('"%s" opens %s', async (label, expectedPathname) => {

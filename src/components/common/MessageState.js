@@ -1,9 +1,11 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 import { Rings } from './Rings';
+
+const FULL_SIZE_WINDOW_HEIGHT = 640;
 
 /**
  * An empty or error state that fills its parent: `header`, `illustration` or a ringed `icon`, a
@@ -20,6 +22,8 @@ export function MessageState({
   children,
 }) {
   const { colors } = useTheme();
+  const scale = useWindowDimensions().height >= FULL_SIZE_WINDOW_HEIGHT ? 1 : 0.6;
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -28,8 +32,8 @@ export function MessageState({
     >
       {header}
       {illustration ?? (
-        <Rings radii={[58, 78]} color={colors.border}>
-          <IconCircle icon={icon} size={80} tone={tone} />
+        <Rings radii={[58 * scale, 78 * scale]} color={colors.border}>
+          <IconCircle icon={icon} size={80 * scale} tone={tone} />
         </Rings>
       )}
       <View style={styles.block}>
