@@ -1,10 +1,10 @@
 import { useErrorToast } from './useErrorToast';
-import { useSettingsStore } from './useStores';
+import { useSettingStore } from './useStores';
 
 /** Returns `[value, saveValue]` for the setting `name`. A failed save shows a toast. */
 export function useSetting(name) {
   const showErrorToast = useErrorToast();
-  const value = useSettingsStore((state) => state[name]);
-  const updateSettings = useSettingsStore((state) => state.updateSettings);
+  const value = useSettingStore((state) => state[name]);
+  const updateSettings = useSettingStore((state) => state.updateSettings);
   return [value, (newValue) => updateSettings({ [name]: newValue }).catch(showErrorToast)];
 }

@@ -2,7 +2,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useTheme } from './useTheme';
+import { useAppTheme } from './useAppTheme';
 
 const TOUCH_SLOP_RANGE = [-12, 12];
 const MOMENTUM_SECONDS = 0.1;
@@ -15,7 +15,7 @@ const MOMENTUM_SECONDS = 0.1;
  * finger's momentum. Both are 0 if the system cancelled the gesture.
  */
 export function useSwipe({ testId, minOffset = -Infinity, onRelease }) {
-  const directionSign = useTheme().isRightToLeft ? 1 : -1;
+  const directionSign = useAppTheme().isRightToLeft ? 1 : -1;
   const offset = useSharedValue(0);
 
   const gesture = Gesture.Pan()

@@ -6,7 +6,7 @@ import { settingsSchema } from '../domain/events/schemas';
 import { encodeValue, readValues } from './storageFormat';
 import { SETTING_KEY_PREFIX } from './storageKeys';
 
-export const DEFAULT_SETTINGS = {
+export const SETTING_DEFAULTS = {
   language: 'system',
   theme: 'system',
   defaultReminderTime: '09:00',
@@ -15,7 +15,7 @@ export const DEFAULT_SETTINGS = {
   widgetEventId: null,
 };
 
-const SETTING_NAMES = Object.keys(DEFAULT_SETTINGS);
+const SETTING_NAMES = Object.keys(SETTING_DEFAULTS);
 const changesSchema = v.partial(v.strictObject(settingsSchema.entries));
 
 export function toSettingEntries(settings) {
@@ -33,7 +33,7 @@ export function createSettingsStore({ storage }) {
   const enqueueAction = pLimit(1);
 
   return createStore((setState) => ({
-    ...DEFAULT_SETTINGS,
+    ...SETTING_DEFAULTS,
 
     loadSettings: () =>
       enqueueAction(async () => {
@@ -53,7 +53,7 @@ export function createSettingsStore({ storage }) {
     eraseSettings: () =>
       enqueueAction(async () => {
         await storage.removeItems(SETTING_NAMES.map((name) => SETTING_KEY_PREFIX + name));
-        setState(DEFAULT_SETTINGS);
+        setState(SETTING_DEFAULTS);
       }),
   }));
 }

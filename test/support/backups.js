@@ -1,12 +1,12 @@
 import { parseBackup, serializeBackup } from '../../src/domain/backup/backupFile';
 import { shareBackup } from '../../src/services/backup';
-import { DEFAULT_SETTINGS } from '../../src/store/settings';
+import { SETTING_DEFAULTS } from '../../src/store/settings';
 import { createTestRecord } from './factories';
 
 /** Returns the text of a backup file. Each of `events` has the fields of `createTestRecord`. */
 export function createBackupText(events, settings) {
   const records = events.map((event) => createTestRecord(event));
-  return serializeBackup(records, { ...DEFAULT_SETTINGS, ...settings }, Date.now());
+  return serializeBackup(records, { ...SETTING_DEFAULTS, ...settings }, Date.now());
 }
 
 export function createBackup(events, settings) {

@@ -1,6 +1,6 @@
 import { serializeBackup } from '../../../src/domain/backup/backupFile';
 import { DAY_MS } from '../../../src/domain/dates/calendarDate';
-import { DEFAULT_SETTINGS } from '../../../src/store/settings';
+import { SETTING_DEFAULTS } from '../../../src/store/settings';
 import { createTestRecord } from '../../../test/support/factories';
 import { PREVIEW_NOW } from '../../browser/previewBrowser';
 import { createSampleData } from '../../data/sampleData';
@@ -26,7 +26,7 @@ function createBackupText(settings) {
   const records = events.map((event) =>
     createTestRecord({ ...event, reminders: [{ id: `${event.id}-reminder` }] }),
   );
-  return serializeBackup(records, { ...DEFAULT_SETTINGS, ...settings }, CREATED_AT);
+  return serializeBackup(records, { ...SETTING_DEFAULTS, ...settings }, CREATED_AT);
 }
 
 /** Chooses a file that holds `text`, and then runs `continueScenario(page, getText)`. */
@@ -73,6 +73,6 @@ export const SCENARIOS = {
     confirmRestore,
   ),
   'restore-unneeded': createRestoreScenario(
-    serializeBackup([createTestRecord(SAM)], DEFAULT_SETTINGS, CREATED_AT),
+    serializeBackup([createTestRecord(SAM)], SETTING_DEFAULTS, CREATED_AT),
   ),
 };

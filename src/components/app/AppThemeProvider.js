@@ -2,15 +2,15 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 
+import { ThemeContext } from '../../hooks/useAppTheme';
 import { useServices } from '../../hooks/useRuntime';
-import { useSettingsStore } from '../../hooks/useStores';
-import { ThemeContext } from '../../hooks/useTheme';
+import { useSettingStore } from '../../hooks/useStores';
 import { LARGE_FONT_SCALE } from '../../theme/layout';
 import { DARK_THEME, LIGHT_THEME } from '../../theme/themes';
 
 export function AppThemeProvider({ children }) {
   const { locale, logger, system } = useServices();
-  const themeSetting = useSettingsStore((state) => state.theme);
+  const themeSetting = useSettingStore((state) => state.theme);
   const systemScheme = useColorScheme();
   const { fontScale } = useWindowDimensions();
   const isDark = (themeSetting === 'system' ? systemScheme : themeSetting) === 'dark';

@@ -2,8 +2,8 @@ import { LocaleProvider, Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useTheme } from '../../hooks/useTheme';
 import { TRANSITION_MS } from '../../theme/layout';
 import { openEvent } from '../events/openEvent';
 import { LinkHistoryLayout } from './LinkHistoryLayout';
@@ -14,7 +14,7 @@ const ROUTES_FROM_BOTTOM = ['event/new', 'event/[id]/edit', 'event/[id]/share'];
 export function RootNavigator() {
   const { services, startServices } = useRuntime();
   const { notifier, system } = services;
-  const { colors, isRightToLeft } = useTheme();
+  const { colors, isRightToLeft } = useAppTheme();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { SIZES } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -18,7 +18,7 @@ export const TABS = {
 
 /** Labels scale little, as in the system tab bar; on iOS a long press shows one enlarged. */
 export function TabBar({ state, navigation, insets }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
 
   function selectTab(route) {

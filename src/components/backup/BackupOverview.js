@@ -2,10 +2,10 @@ import { useMemo, useState } from 'react';
 
 import { parseBackup, toBackupRecord } from '../../domain/backup/backupFile';
 import { listLiveRecords } from '../../domain/events/records';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useEventStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { formatError } from '../../i18n/errorText';
 import { planRestore, shareBackup } from '../../services/backup';
 import { pickTextFile } from '../../services/pickTextFile';
@@ -20,7 +20,7 @@ import { ContentCounts } from './ContentCounts';
 /** `onPreview({ backup, plan })` follows the choice of a file that can be restored. */
 export function BackupOverview({ onPreview }) {
   const runtime = useRuntime();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const translator = useTranslator();
   const { getText } = translator;
   const records = useEventStore((state) => state.records);

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useCurrentOccurrence } from '../../hooks/useCurrentOccurrence';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { formatOccurrenceDate } from '../../i18n/eventText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -11,7 +11,7 @@ import { CategoryTile } from '../events/CategoryTile';
 /** An event as it will be after the restore. */
 export function ChangeRow({ change }) {
   const { event } = change.record;
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const translator = useTranslator();
   const occurrence = useCurrentOccurrence(event);
 

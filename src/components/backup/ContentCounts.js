@@ -1,14 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
 /** The number of events, reminders and gift ideas in the `records` of a backup. */
 export const ContentCounts = memo(function ContentCounts({ records }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const { getText, formatNumber } = useTranslator();
   const countsByName = {
     events: records.length,

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { splitDate } from '../../domain/dates/calendarDate';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -12,7 +12,7 @@ import { DayDots } from './DayDots';
 export const MAX_GRID_FONT_SCALE = 1.6;
 
 export function DayCell({ date, events, isToday, isSelected, onPress }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText, formatDate, formatNumber } = useTranslator();
   const { color, ...highlightStyle } = selectCellColors(colors, { isToday, isSelected });
   const label = getText(isToday ? 'calendar.todayLabel' : 'calendar.dayLabel', {

@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { MAX_DOT_COUNT, selectDotCategories } from '../../domain/lists/calendarMonth';
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 
 const DOT_RADIUS = 3;
 const SLOT_SIZE = 8;
@@ -9,7 +9,7 @@ const SLOT_CENTER = SLOT_SIZE / 2;
 
 /** One dot per event in its category's colour, and a plus sign for those past `MAX_DOT_COUNT`. */
 export function DayDots({ events, plusColor }) {
-  const { categories, isRightToLeft } = useTheme();
+  const { categories, isRightToLeft } = useAppTheme();
   const width = Math.min(events.length, MAX_DOT_COUNT + 1) * SLOT_SIZE;
 
   function getCenterX(slotIndex) {

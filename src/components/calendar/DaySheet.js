@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { splitDate } from '../../domain/dates/calendarDate';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { GUTTER, SIZES } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -78,7 +78,7 @@ function DayList({ date, events, onSelect }) {
 }
 
 function EmptyDay() {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   return (
     <View style={styles.emptyDay}>

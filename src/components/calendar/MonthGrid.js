@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { listMonthWeeks, listWeekdays } from '../../domain/lists/calendarMonth';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { DayCell, MAX_GRID_FONT_SCALE } from './DayCell';
@@ -49,7 +49,7 @@ export function MonthGrid({ monthStart, eventsByDate, selectedDate, onSelectDate
 
 /** Hidden from screen readers, since each day's label names its weekday. */
 function WeekdayRow({ firstWeekday }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { weekdayInitials } = useTranslator().calendarNames;
   return (
     <View aria-hidden style={[styles.row, styles.weekdays]}>

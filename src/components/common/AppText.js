@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 
 import { getTextDirection, hasArabicScript } from '../../domain/text';
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { getMaxFontScale, getTextStyle } from '../../theme/typography';
 
 /**
@@ -21,7 +21,7 @@ export function AppText({
   children,
   ...props
 }) {
-  const { colors, fontScale, isRightToLeft } = useTheme();
+  const { colors, fontScale, isRightToLeft } = useAppTheme();
   const isArabicScript = isRightToLeft || hasArabicScript(children);
 
   return (

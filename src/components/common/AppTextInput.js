@@ -1,12 +1,12 @@
 import { Platform, TextInput } from 'react-native';
 
 import { hasArabicScript } from '../../domain/text';
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { getMaxFontScale, getTextStyle } from '../../theme/typography';
 
 /** An input without a frame. Unlike `Text`, `TextInput` does not mirror its `textAlign`. */
 export function AppTextInput({ label, value, style, ...props }) {
-  const { colors, isRightToLeft } = useTheme();
+  const { colors, isRightToLeft } = useAppTheme();
   // A line height shifts single-line text off the centre on iOS.
   const { fontFamily, fontSize } = getTextStyle('body', isRightToLeft || hasArabicScript(value));
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -8,7 +8,7 @@ import { IconCircle } from './IconCircle';
 
 /** A notice within a screen, with an optional action. `tone` is `danger` or `accent`. */
 export function Banner({ icon, tone = 'danger', title, body, actionLabel, onAction }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   return (
     <Card style={styles.banner}>
       {!isLargeText && <IconCircle icon={icon} tone={tone} />}

@@ -1,11 +1,11 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { GUTTER, RADII } from '../../theme/layout';
 
 export function Card({ style, ...props }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View
       style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }, style]}
@@ -16,7 +16,7 @@ export function Card({ style, ...props }) {
 
 /** A card of rows with a separator between each two. */
 export function RowGroup({ children }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Card style={styles.group}>
       {Children.toArray(children).map((row, index) => (

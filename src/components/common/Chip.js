@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { RADII, SIZES } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 /** `role` is `radio` for a single choice, `checkbox` for several, or `button` for an action. */
 export function Chip({ label, icon, iconColor, isSelected, role = 'radio', ...props }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const color = isSelected ? colors.onPrimary : colors.text;
   const backgroundColor = isSelected ? colors.primary : colors.surface;
   const borderColor = isSelected ? colors.primary : colors.border;

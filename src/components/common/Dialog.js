@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -22,7 +22,7 @@ export function Dialog({
   onCancel,
   children,
 }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const { getText } = useTranslator();
 
   return (

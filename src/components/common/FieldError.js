@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function FieldError({ message }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   useAnnouncement(message);
 
   return (

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { GUTTER } from '../../theme/layout';
 
 const VERTICAL_PADDING = 12;
 
 /** The action bar at the bottom of a pushed screen, above the home indicator. */
 export function Footer({ style, ...props }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   return (
     <View

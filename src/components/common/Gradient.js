@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 
 /** Runs from the start edge to the end edge, or between opposite corners with `isDiagonal`. */
 export function Gradient({ isDiagonal = false, ...props }) {
-  const { isRightToLeft } = useTheme();
+  const { isRightToLeft } = useAppTheme();
   const startX = isRightToLeft ? 1 : 0;
   return (
     <LinearGradient

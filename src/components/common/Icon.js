@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 
 const MIRRORED_NAMES = { 'chevron-back': 'chevron-forward', 'chevron-forward': 'chevron-back' };
 
 /** A decorative Ionicon. Chevrons follow the layout direction. */
 export function Icon({ name, size = 20, color }) {
-  const { colors, isRightToLeft } = useTheme();
+  const { colors, isRightToLeft } = useAppTheme();
   return (
     <Ionicons
       aria-hidden

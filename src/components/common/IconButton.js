@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { RADII, SIZES } from '../../theme/layout';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -13,7 +13,7 @@ export function IconButton({
   style,
   ...props
 }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { color, ...variantStyle } = {
     surface: {
       color: colors.text,

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { RADII } from '../../theme/layout';
 import { Icon } from './Icon';
 
 export function IconCircle({ icon, size = 36, tone = 'neutral' }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { color, backgroundColor } = {
     neutral: { color: colors.text, backgroundColor: colors.background },
     accent: { color: colors.accent, backgroundColor: colors.accentTint },

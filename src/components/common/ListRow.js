@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { SIZES } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -21,7 +21,7 @@ export function ListRow({
   onPress,
   ...props
 }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isDanger = tone === 'danger';
 
   const content = (

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';
 import { Rings } from './Rings';
@@ -21,7 +21,7 @@ export function MessageState({
   bottomPadding = 48,
   children,
 }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const scale = useWindowDimensions().height >= FULL_SIZE_WINDOW_HEIGHT ? 1 : 0.6;
 
   return (

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { toLatinDigits } from '../../domain/text';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { SIZES } from '../../theme/layout';
 import { TextField } from './TextField';
 
@@ -10,7 +10,7 @@ const BASE_WIDTH = 96;
 
 /** A short field that accepts any digits and shows them in the language's numerals. */
 export function NumberField({ value, onChangeText, ...props }) {
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale } = useAppTheme();
   const { formatNumber, getText } = useTranslator();
 
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { GUTTER, RADII, SIZES } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 /** One option of a single choice. */
 export function OptionRow({ label, caption, isSelected, onPress }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Touchable
       role="radio"

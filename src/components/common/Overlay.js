@@ -3,14 +3,14 @@ import { Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 
 /**
  * The native modal under sheets and dialogs. It covers the tab bar, confines screen readers and
  * receives Android's back button. On Android a modal needs its own gesture root.
  */
 export function Overlay({ isVisible, onClose, style, children }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isMotionReduced = useReducedMotion();
   // A modal would otherwise cover the screen that a notification or a link opens.
   const isFocused = useIsFocused();

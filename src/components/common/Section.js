@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 
 export function SectionLabel({ style, children }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <AppText
       role="heading"

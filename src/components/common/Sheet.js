@@ -2,8 +2,8 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { GUTTER, RADII, TRANSITION_MS } from '../../theme/layout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -58,12 +58,12 @@ export function Sheet({ isVisible, title, onClose, children }) {
 
 // The library's own handle and background have English accessibility labels.
 function SheetHandle() {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
 }
 
 function SheetBackground({ style }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
 }
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { GUTTER, SIZES } from '../../theme/layout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -15,7 +15,7 @@ const TEXT_BUTTON_WIDTH = 88;
  * becomes an icon at large text sizes to leave room for the title.
  */
 export function StackHeader({ title, closeLabel }) {
-  const { fontScale, isLargeText } = useTheme();
+  const { fontScale, isLargeText } = useAppTheme();
   const { getText } = useTranslator();
   const hasTextButton = closeLabel !== undefined && !isLargeText;
   const width = hasTextButton ? TEXT_BUTTON_WIDTH * fontScale : SIZES.touchTarget;

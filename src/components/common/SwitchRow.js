@@ -1,11 +1,11 @@
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { ListRow } from './ListRow';
 
 /** The whole row is the control, since a switch alone is under 44 points high. */
 export function SwitchRow({ isOn, onChange, disabled, ...rowProps }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <ListRow
       {...rowProps}

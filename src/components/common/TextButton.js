@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { SIZES } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 export function TextButton({ label, color, style, ...props }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>
       <AppText variant="bodyStrong" color={color ?? colors.accent}>

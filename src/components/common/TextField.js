@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { GUTTER, RADII, SIZES } from '../../theme/layout';
 import { AppTextInput } from './AppTextInput';
 
 /** An input with a frame that shows focus and invalid content. */
 export function TextField({ isInvalid = false, style, ...props }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.border;
 

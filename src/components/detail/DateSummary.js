@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { formatRepeat } from '../../i18n/eventText';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -25,7 +25,7 @@ export function DateSummary({ occurrence }) {
 }
 
 function SummaryCard({ label, value, caption = null }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <Card accessible style={styles.card}>
       <AppText variant="sectionLabel" color={colors.secondaryText}>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useCountdownText } from '../../hooks/useCountdownText';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { RADII, RAISED_SHADOW } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -12,7 +12,7 @@ import { HERO_ICON_CLEARANCE, HeroBackground } from '../events/HeroBackground';
 /** `topPadding` is the height of the bar that overlays the hero's top. */
 export function DetailHero({ occurrence, topPadding }) {
   const { event } = occurrence;
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   const countdownText = useCountdownText(occurrence);
   const isToday = useDeviceStore((state) => state.today === occurrence.date);

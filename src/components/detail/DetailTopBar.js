@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { GUTTER, TRANSITION_MS } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -14,7 +14,7 @@ export const TOP_BAR_HEIGHT = 60;
 
 /** Overlays the hero, and becomes opaque and shows the title once content scrolls under it. */
 export function DetailTopBar({ event, isOpaque }) {
-  const { categories, colors } = useTheme();
+  const { categories, colors } = useAppTheme();
   const { getText } = useTranslator();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();

@@ -16,7 +16,7 @@ import { DetailActionBar } from './DetailActionBar';
 import { DetailHero } from './DetailHero';
 import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 import { ExportActions } from './ExportActions';
-import { ReminderList } from './ReminderList';
+import { ReminderSection } from './ReminderSection';
 
 const OPAQUE_BAR_SCROLL_OFFSET = 20;
 
@@ -44,7 +44,7 @@ export function EventDetail({ record, onDelete }) {
             <DateSummary occurrence={occurrence} />
             <ExportActions occurrence={occurrence} />
           </View>
-          <ReminderList record={record} />
+          <ReminderSection record={record} />
           {event.note !== null && (
             <Section title={getText('editor.note')}>
               <Card>

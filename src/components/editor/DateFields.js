@@ -3,7 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { setFormDate, setFormTime } from '../../domain/editor/eventForm';
 import { isBirthdayOrAnniversary } from '../../domain/events/categories';
-import { useDeviceStore, useSettingsStore, useTranslator } from '../../hooks/useStores';
+import { useDeviceStore, useSettingStore, useTranslator } from '../../hooks/useStores';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { SwitchRow } from '../common/SwitchRow';
@@ -22,7 +22,7 @@ export const DateFields = memo(function DateFields({
 }) {
   const { getText, formatDate, formatTime } = useTranslator();
   const today = useDeviceStore((state) => state.today);
-  const defaultTime = useSettingsStore((state) => state.defaultReminderTime);
+  const defaultTime = useSettingStore((state) => state.defaultReminderTime);
   const isPast = form.repeat === 'once' && form.date !== null && form.date < today;
 
   function openSheet(name) {

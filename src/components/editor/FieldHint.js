@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../common/AppText';
 
 export function FieldHint({ children }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <AppText variant="caption" color={colors.secondaryText} style={styles.hint}>
       {children}

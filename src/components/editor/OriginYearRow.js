@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { splitDate } from '../../domain/dates/calendarDate';
 import { getCurrentOccurrence } from '../../domain/dates/occurrences';
 import { findInvalidFormFields, toEventInput } from '../../domain/editor/eventForm';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { formatAge } from '../../i18n/eventText';
 import { ListRow } from '../common/ListRow';
 import { NumberField } from '../common/NumberField';
@@ -19,7 +19,7 @@ function formatNextAge(translator, form, { now, today }) {
 
 export function OriginYearRow({ form, onChange, invalidFields }) {
   const translator = useTranslator();
-  const { isLargeText } = useTheme();
+  const { isLargeText } = useAppTheme();
   const { now, today } = useDeviceStore();
   const label = translator.getText(`editor.originYear.${form.category}`);
 

@@ -9,7 +9,7 @@ import {
 } from '../../domain/editor/eventForm';
 import { getOffsetHours } from '../../domain/events/reminders';
 import { MAX_REMINDER_COUNT } from '../../domain/limits';
-import { useSettingsStore, useTranslator } from '../../hooks/useStores';
+import { useSettingStore, useTranslator } from '../../hooks/useStores';
 import { formatReminder } from '../../i18n/eventText';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
@@ -19,7 +19,7 @@ import { NumberCard } from './NumberCard';
 export const ReminderFields = memo(function ReminderFields({ form, onChange, invalidFields }) {
   const translator = useTranslator();
   const { getText, formatTime } = translator;
-  const defaultTime = useSettingsStore((state) => state.defaultReminderTime);
+  const defaultTime = useSettingStore((state) => state.defaultReminderTime);
   const [isEnteringDays, setIsEnteringDays] = useState(false);
   // An open days field reserves one of the reminders.
   const isAtLimit = form.reminders.length + (isEnteringDays ? 1 : 0) >= MAX_REMINDER_COUNT;

@@ -1,11 +1,11 @@
 import { getAge } from '../../domain/dates/age';
 import { useAgeText } from '../../hooks/useAgeText';
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { Badge } from '../common/Badge';
 
 /** The age or anniversary reached at `occurrence`. It renders nothing if there is none. */
 export function AgeBadge({ occurrence, isOnHero = false }) {
-  const { categories, colors } = useTheme();
+  const { categories, colors } = useAppTheme();
   const ageText = useAgeText(occurrence);
   const age = getAge(occurrence);
   if (age === null) return null;

@@ -1,9 +1,9 @@
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { Chip } from '../common/Chip';
 
 export function CategoryChip({ category, isSelected, onPress }) {
-  const { icon, base, onPrimary } = useTheme().categories[category];
+  const { icon, base, onPrimary } = useAppTheme().categories[category];
   const { getText } = useTranslator();
   return (
     <Chip

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { RADII } from '../../theme/layout';
 import { Gradient } from '../common/Gradient';
 import { Icon } from '../common/Icon';
@@ -8,7 +8,7 @@ import { Icon } from '../common/Icon';
 const DEFAULT_SIZE = 56;
 
 export function CategoryTile({ category, size = DEFAULT_SIZE, style }) {
-  const { categories, colors } = useTheme();
+  const { categories, colors } = useAppTheme();
   const { base, dark, icon } = categories[category];
   const borderRadius = (RADII.tile * size) / DEFAULT_SIZE;
 

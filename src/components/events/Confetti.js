@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg, { Rect } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { TRANSITION_MS } from '../../theme/layout';
 
 const SIZE = 128;
@@ -12,7 +12,7 @@ const GOLDEN_ANGLE_DEGREES = 137.5;
 
 /** A burst around the hero's icon. Reanimated skips the entrance under Reduce Motion. */
 export function Confetti() {
-  const { categories, colors } = useTheme();
+  const { categories, colors } = useAppTheme();
   const palette = [
     colors.milestone,
     colors.onHero,

@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useOccurrenceTexts } from '../../hooks/useOccurrenceTexts';
 import { useDeviceStore } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { selectShortDateFormat } from '../../i18n/eventText';
 import { addAlpha } from '../../theme/colors';
 import { RADII, SIZES } from '../../theme/layout';
@@ -22,7 +22,7 @@ const MIN_UNSTACKED_WIDTH = 350;
 /** One occurrence in a list. It opens Event Detail unless given `onPress`; `caption` replaces the date. */
 export const EventCard = memo(function EventCard({ occurrence, caption, style, ...props }) {
   const { event } = occurrence;
-  const { categories, colors, isLargeText } = useTheme();
+  const { categories, colors, isLargeText } = useAppTheme();
   const isNarrow = useWindowDimensions().width < MIN_UNSTACKED_WIDTH;
   const isStacked = isLargeText || isNarrow;
   const { base, text, tint } = categories[event.category];

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { Gradient } from '../common/Gradient';
 import { IconCircle } from '../common/IconCircle';
 import { Rings } from '../common/Rings';
@@ -15,7 +15,7 @@ export const HERO_ICON_CLEARANCE = 76;
 
 /** Fills its parent with the category's gradient, rings and icon. `style` sets the corner radii. */
 export function HeroBackground({ category, hasConfetti, iconCenterY = 56, style }) {
-  const { categories, colors } = useTheme();
+  const { categories, colors } = useAppTheme();
   const { dark, heroEnd, icon } = categories[category];
   const outerRadius = Math.max(...RING_RADII);
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../common/Button';
 import { MessageState } from '../common/MessageState';
 import { Rings } from '../common/Rings';
@@ -41,7 +41,7 @@ export function NoEventsState() {
 
 /** Shrinks on short screens and at large text sizes, to leave room for the buttons. */
 function CategoryIllustration() {
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale } = useAppTheme();
   const { height } = useWindowDimensions();
   const scale = height / fontScale >= FULL_SIZE_WINDOW_HEIGHT ? 1 : 0.55;
 

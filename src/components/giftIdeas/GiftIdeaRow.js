@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useGiftIdeaActions } from '../../hooks/useGiftIdeaActions';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { SIZES } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Dialog } from '../common/Dialog';
@@ -16,7 +16,7 @@ import { Touchable } from '../common/Touchable';
 /** Memoized, because each keystroke in the section renders the list again. */
 export const GiftIdeaRow = memo(function GiftIdeaRow({ giftIdea, onEdit }) {
   const { id, eventId, text, bought } = giftIdea;
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   const { playSelection } = useHaptics();
   const showErrorToast = useErrorToast();

@@ -2,11 +2,11 @@ import { useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { findCapacityError, findTextError } from '../../domain/events/giftIdeas';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGiftIdeaActions } from '../../hooks/useGiftIdeaActions';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { SIZES } from '../../theme/layout';
 import { AppTextInput } from '../common/AppTextInput';
 import { Icon } from '../common/Icon';
@@ -15,7 +15,7 @@ import { GiftIdeaError } from './GiftIdeaError';
 
 /** Keeps the keyboard open after each idea. Return closes it once the input is empty. */
 export function NewGiftIdeaRow({ record, text, onChangeText, onSaved }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   const { playImpact } = useHaptics();
   const { addGiftIdea } = useGiftIdeaActions(record.event.id);

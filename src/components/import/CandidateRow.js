@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { formatOccurrenceDate, formatRepeat } from '../../i18n/eventText';
 import { RADII } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -16,7 +16,7 @@ export const ROW_SPACING = 8;
 export const AVATAR_SIZE = 44;
 
 export const CandidateRow = memo(function CandidateRow({ candidate, isSelected, onChange }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const caption = formatCaption(useTranslator(), candidate);
   return (
     <Touchable
@@ -43,7 +43,7 @@ export const CandidateRow = memo(function CandidateRow({ candidate, isSelected, 
 
 /** A disabled checkbox. A disabled `Touchable` would fade the text below the minimum contrast. */
 export const AddedRow = memo(function AddedRow({ candidate }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const translator = useTranslator();
   const caption = formatCaption(translator, candidate);
   const label = translator.getText('importList.added');
@@ -83,7 +83,7 @@ function formatCaption(translator, { input, hasYear }) {
 }
 
 function CandidateCard({ input, caption, accessory, children }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   return (
     <Card style={styles.card}>
       {!isLargeText && <CandidateAvatar input={input} />}
@@ -100,7 +100,7 @@ function CandidateCard({ input, caption, accessory, children }) {
 }
 
 function CandidateAvatar({ input }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   if (input.contactId === null) {
     return <CategoryTile category={input.category} size={AVATAR_SIZE} />;
   }

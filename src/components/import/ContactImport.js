@@ -4,9 +4,9 @@ import { ActivityIndicator } from 'react-native';
 
 import { isEmptyPreview } from '../../domain/import/candidates';
 import { createContactPreview } from '../../domain/import/contactPreview';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useContacts } from '../../hooks/useContacts';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { MessageState } from '../common/MessageState';
@@ -45,7 +45,7 @@ export function ContactImport() {
 }
 
 function LoadingState() {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   return (
     <MessageState

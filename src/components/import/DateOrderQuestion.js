@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { createYearlessDate } from '../../domain/import/candidates';
 import { readTitle } from '../../domain/import/csvEntry';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -38,7 +38,7 @@ export function DateOrderQuestion({ entry, onChoose }) {
 
 /** The date is its own text: after Arabic letters, "03-04-1990" would be displayed reversed. */
 function EntryCard({ entry }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   return (
     <Card accessible style={styles.card}>

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { RowGroup } from '../common/Card';
 
 /** The smallest sheet that can be imported, in the interface language. */
 export function ExampleTable() {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText, formatDate } = useTranslator();
   return (
     <View style={styles.table}>

@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { MessageState } from '../common/MessageState';
 
 export function ImportProgress({ storedCount, totalCount }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   const title = getText('importList.importing');
   const width = `${(100 * storedCount) / totalCount}%`;
@@ -38,7 +38,7 @@ export function ImportProgress({ storedCount, totalCount }) {
 }
 
 export function ImportResult({ source, importedCount, problemCount }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   const title = getText(`${source}.imported`, { count: importedCount });
   const body = getText('importList.resultBody', { count: importedCount });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_NOTE_LENGTH, MAX_TITLE_LENGTH, MAX_YEAR, MIN_YEAR } from '../../domain/limits';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconCircle } from '../common/IconCircle';
@@ -17,7 +17,7 @@ const LIMIT_VALUES = {
 
 export function ProblemRow({ source, problem }) {
   const { rowNumber, cause, value } = problem;
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const { getText } = useTranslator();
   const title = problem.title || getText('importList.noName');
 

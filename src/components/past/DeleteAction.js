@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -16,7 +16,7 @@ export const DELETE_ACTION_OFFSET = BUTTON_WIDTH + CARD_GAP;
 
 /** Fills the space that a card leaves when it moves by the shared value `offset`. */
 export function DeleteAction({ offset, isRevealed, onPress }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const label = useTranslator().getText('common.delete');
   const widthStyle = useAnimatedStyle(() => ({ width: Math.max(0, offset.get() - CARD_GAP) }));
 

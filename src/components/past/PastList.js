@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
 import { useTabListRef } from '../../hooks/useTabListRef';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { VirtualList } from '../common/VirtualList';
 import { PastRow } from './PastRow';
@@ -46,7 +46,7 @@ export function PastList({ occurrences, onDelete }) {
 }
 
 function SwipeHint() {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   return (
     <AppText variant="small" color={colors.secondaryText} style={styles.hint}>

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { GUTTER, RADII, RAISED_SHADOW, SIZES, TRANSITION_MS } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -14,7 +14,7 @@ export const SNACKBAR_CLEARANCE = SIZES.control + GUTTER * 1.5;
 const ENTERING_ANIMATION = FadeInDown.duration(TRANSITION_MS);
 
 export function UndoSnackbar({ deletedEvents, onUndo }) {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText } = useAppTheme();
   const { getText } = useTranslator();
   const message =
     deletedEvents.length === 1

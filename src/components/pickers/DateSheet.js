@@ -9,8 +9,8 @@ import {
   splitDate,
 } from '../../domain/dates/calendarDate';
 import { MAX_YEAR, MIN_YEAR } from '../../domain/limits';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { FieldError } from '../common/FieldError';
 import { PickerSheet } from './PickerSheet';
@@ -30,7 +30,7 @@ export function DateSheet({ initialDate, onConfirm, ...props }) {
 }
 
 function DateWheels({ parts, onChange }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText, formatDate, formatNumber, calendarNames, isMonthFirst } = useTranslator();
   const date = joinDate(parts);
   const days = useMemo(() => createWheelOptions(1, 31, formatNumber), [formatNumber]);

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { padNumber } from '../../domain/dates/calendarDate';
 import { joinTime, splitTime } from '../../domain/dates/localTime';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { PickerSheet } from './PickerSheet';
 import { createWheelOptions, Wheel } from './Wheel';
 
@@ -35,7 +35,7 @@ function createTimeOptions({ getText, formatNumber, uses24HourClock }) {
 }
 
 function TimeWheels({ parts, onChange }) {
-  const { isRightToLeft } = useTheme();
+  const { isRightToLeft } = useAppTheme();
   const translator = useTranslator();
   const { getText, uses24HourClock } = translator;
   const { hours, minutes, periods } = useMemo(() => createTimeOptions(translator), [translator]);

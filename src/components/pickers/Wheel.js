@@ -2,8 +2,8 @@ import WheelPicker, { withVirtualized } from '@quidone/react-native-wheel-picker
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 
@@ -36,7 +36,7 @@ function renderOption({ item }) {
 
 /** `onChange` follows the option under the highlight, also while the wheel is scrolling. */
 export function Wheel({ label, options, value, onChange, flex = 1 }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { playSelection } = useHaptics();
   const selectedIndex = options.findIndex((option) => option.value === value);
 

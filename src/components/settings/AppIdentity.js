@@ -1,15 +1,15 @@
 import { Image, StyleSheet, View } from 'react-native';
 
 import appIcon from '../../../assets/icon-small.png';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useServices } from '../../hooks/useRuntime';
 import { useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { RADII } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 
 export function AppIdentity() {
   const { system } = useServices();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
 
   return (

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { LANGUAGE_SETTINGS } from '../../domain/events/schemas';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { GUTTER } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { OptionSettingRow } from './OptionSettingRow';
@@ -11,7 +11,7 @@ import { OptionSettingRow } from './OptionSettingRow';
 const NATIVE_LANGUAGE_NAMES = { en: 'English', ar: 'العربية', ckb: 'کوردیی سۆرانی' };
 
 export function LanguageRow() {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText, language } = useTranslator();
   const systemLanguage = useDeviceStore((state) => state.systemLanguage);
 

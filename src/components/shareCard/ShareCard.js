@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useOccurrenceTexts } from '../../hooks/useOccurrenceTexts';
 import { useDeviceStore } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { CARD_HEIGHT, CARD_WIDTH } from './cardLayout';
 import { ShareCardArt } from './ShareCardArt';
 import { ShareCardBadge } from './ShareCardBadge';
@@ -31,7 +31,7 @@ function selectVariant(sizes, text) {
 /** The view that becomes the image: opaque, with square corners, and the same in both themes. */
 export function ShareCard({ ref, occurrence, unit }) {
   const { title, category } = occurrence.event;
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const isToday = useDeviceStore((state) => state.today === occurrence.date);
   const { countdownText, dateText, accessibilityLabel } = useOccurrenceTexts(
     occurrence,

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { Gradient } from '../common/Gradient';
 import { IconCircle } from '../common/IconCircle';
 import { Confetti } from '../events/Confetti';
@@ -14,7 +14,7 @@ const ICON_CENTER_INSET = ICON_INSET + ICON_SIZE / 2;
 
 /** The hero's gradient, rings and icon, at the scale of `unit`. */
 export function ShareCardArt({ category, hasConfetti, unit }) {
-  const { categories, colors, isRightToLeft } = useTheme();
+  const { categories, colors, isRightToLeft } = useAppTheme();
   const { dark, heroEnd, icon } = categories[category];
 
   return (

@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { getAge } from '../../domain/dates/age';
 import { useAgeText } from '../../hooks/useAgeText';
-import { useTheme } from '../../hooks/useTheme';
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { RADII } from '../../theme/layout';
 import { Icon } from '../common/Icon';
 import { ShareCardText } from './ShareCardText';
 
 /** The age badge at the scale of `unit`. It renders nothing if `occurrence` has no age. */
 export function ShareCardBadge({ occurrence, unit }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const ageText = useAgeText(occurrence);
   const age = getAge(occurrence);
   if (age === null) return null;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useSettingsStore, useSyncStatusStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
+import { useSettingStore, useSyncStatusStore, useTranslator } from '../../hooks/useStores';
 import { AppText } from '../common/AppText';
 import { SwitchRow } from '../common/SwitchRow';
 
@@ -23,10 +23,10 @@ const STATUS_APPEARANCES = {
 
 export function SyncRow() {
   const { sync } = useRuntime();
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   const showErrorToast = useErrorToast();
-  const isEnabled = useSettingsStore((state) => state.syncEnabled);
+  const isEnabled = useSettingStore((state) => state.syncEnabled);
   const status = useSyncStatusStore((state) => state.status);
   // Without it, the native switch would jump back until the setting is stored.
   const [pendingValue, setPendingValue] = useState(null);

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useOccurrenceTexts } from '../../hooks/useOccurrenceTexts';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { RADII, RAISED_SHADOW } from '../../theme/layout';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
@@ -13,7 +13,7 @@ import { openEvent } from '../events/openEvent';
 
 export function NextEventHero({ occurrence }) {
   const { event } = occurrence;
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   const isToday = useDeviceStore((state) => state.today === occurrence.date);
   const { countdownText, dateText, accessibilityLabel } = useOccurrenceTexts(occurrence, 'long');

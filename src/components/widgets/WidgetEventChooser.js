@@ -2,10 +2,10 @@ import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppTheme } from '../../hooks/useAppTheme';
 import { useFilteredAgenda } from '../../hooks/useFilteredAgenda';
 import { usePinnedEvent } from '../../hooks/usePinnedEvent';
 import { useDeviceStore, useTranslator } from '../../hooks/useStores';
-import { useTheme } from '../../hooks/useTheme';
 import { formatOccurrenceDate, selectShortDateFormat } from '../../i18n/eventText';
 import { GUTTER, RADII } from '../../theme/layout';
 import { AppText } from '../common/AppText';
@@ -71,7 +71,7 @@ export function WidgetEventChooser() {
 }
 
 function ChooserHeader({ isNearestSelected, onSelectNearest }) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   const { getText } = useTranslator();
   return (
     <>
@@ -101,7 +101,7 @@ function EventOption({ occurrence, ...props }) {
 }
 
 function OptionCard(props) {
-  const { colors } = useTheme();
+  const { colors } = useAppTheme();
   return (
     <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <OptionRow {...props} />

@@ -3,6 +3,6 @@ import { createContext, useContext } from 'react';
 export const ThemeContext = createContext(null);
 
 /** Returns `{ colors, categories, isRightToLeft, fontScale, isLargeText }`. */
-export function useTheme() {
+export function useAppTheme() {
   return useContext(ThemeContext);
 }

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 
 import { findNextAlert } from '../../domain/events/alerts';
 import { getActiveReminders } from '../../domain/events/reminders';
-import { useDeviceStore, useSettingsStore, useTranslator } from '../../hooks/useStores';
+import { useDeviceStore, useSettingStore, useTranslator } from '../../hooks/useStores';
 import { formatInstant, formatReminder } from '../../i18n/eventText';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 
-export function ReminderList({ record }) {
+export function ReminderSection({ record }) {
   const { getText } = useTranslator();
   const reminders = getActiveReminders(record);
 
@@ -34,7 +34,7 @@ export function ReminderList({ record }) {
 function ReminderRow({ event, reminder }) {
   const translator = useTranslator();
   const { now, today } = useDeviceStore();
-  const defaultTime = useSettingsStore((state) => state.defaultReminderTime);
+  const defaultTime = useSettingStore((state) => state.defaultReminderTime);
   const alert = findNextAlert({ event, reminder }, defaultTime, now);
 
   return (
