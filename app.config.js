@@ -65,6 +65,7 @@ module.exports = {
     './plugins/withoutBackgroundFetch',
     './plugins/withDebugInternet',
     './plugins/withExactAlarms',
+    './plugins/withIosSourceMap',
     './plugins/withSceneLifecycle',
     // 10,000 events with every field and list at its limit take about 1.3 GB in Arabic script.
     ['./plugins/withStorageLimit', { maxMegabytes: 2048 }],

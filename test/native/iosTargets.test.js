@@ -47,3 +47,9 @@ test.each(['CloudSyncModule', 'ExtensionStorageModule'])('%s is autolinked', (cl
     expect.objectContaining({ class: className }),
   );
 });
+
+test('a release build writes its debug information to a source map', () => {
+  expect(getReleaseSetting('Yadgar', 'SOURCEMAP_FILE')).toBe(
+    '$(TARGET_TEMP_DIR)/main.jsbundle.map',
+  );
+});
