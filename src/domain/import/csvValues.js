@@ -27,8 +27,7 @@ const TITLE_KEYWORDS = ['birthday', 'anniversary'].flatMap((category) =>
 const PARTY_KEYWORDS = ['party', 'dinner', 'حفل', 'ئاهەنگ'].map(toKeyword);
 
 /** "Every 3 weeks" in each language, after `foldText`. */
-/** Matches a result of `foldText`. */
-const INTERVAL_PATTERN = /^(?:every|كل|هر) (\d+) (\S+)(?: جاريك)?$/;
+const INTERVAL_PATTERN = /^(?:every|كل|ههر) (\d+) (\S+)(?: جاريك)?$/;
 
 function createCustomRepeat(intervalN, intervalUnit) {
   return { repeat: 'custom', intervalN, intervalUnit };
