@@ -80,6 +80,14 @@ module.exports = defineConfig([
       ],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage'],
       'no-restricted-imports': ['error', { paths: ROOT_IMPORTS, patterns: [DEVICE_IMPORTS] }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXText[value=/\\S|^ +$/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+          message: 'React Native rejects text outside `Text`. Pass `getText(key)` to `AppText`.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({

@@ -30,7 +30,11 @@ export function Dialog({
       <View
         style={[styles.dialog, { backgroundColor: colors.surface, borderColor: colors.border }]}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {!isLargeText && <IconCircle icon={icon} size={56} tone="danger" />}
           <AppText role="heading" variant="heading" align="center">
             {title}
@@ -40,7 +44,6 @@ export function Dialog({
           </AppText>
           {children}
           <View style={styles.actions}>
-            {' '}
             <PairRow>
               <Button
                 variant="secondary"
