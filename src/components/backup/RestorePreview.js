@@ -56,8 +56,6 @@ export const RestorePreview = memo(function RestorePreview({ backup, plan }) {
     <VirtualList
       data={createListItems(plan.changes)}
       renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
       ListHeaderComponent={header}
     />
   );

@@ -4,16 +4,11 @@ import { RADII } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function Badge({ label, icon, color, backgroundColor, isLarge = false, ...textProps }) {
+export function Badge({ label, icon, color, backgroundColor, isLarge = false }) {
   return (
     <View style={[styles.badge, isLarge && styles.large, { backgroundColor }]}>
       {icon && <Icon name={icon} size={12} color={color} />}
-      <AppText
-        variant={isLarge ? 'captionStrong' : 'badge'}
-        color={color}
-        style={styles.label}
-        {...textProps}
-      >
+      <AppText variant={isLarge ? 'captionStrong' : 'badge'} color={color} style={styles.label}>
         {label}
       </AppText>
     </View>

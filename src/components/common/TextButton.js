@@ -5,11 +5,11 @@ import { SIZES } from '../../theme/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export function TextButton({ label, color, style, ...props }) {
+export function TextButton({ label, style, ...props }) {
   const { colors } = useAppTheme();
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...props}>
-      <AppText variant="bodyStrong" color={color ?? colors.accent}>
+      <AppText variant="bodyStrong" color={colors.accent}>
         {label}
       </AppText>
     </Touchable>
