@@ -14,6 +14,17 @@ import { EVENT_KEY_PREFIX } from './storageKeys';
 
 const WRITE_BATCH_SIZE = 200;
 
+async function readRecords(storage) {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(EVENT_KEY_PREFIX));
+  const { values, unreadableKeys, missingKeys } = await readValues(storage, keys, recordSchema);
+  const toEventId = (key) => key.slice(EVENT_KEY_PREFIX.length);
+  return {
+    records: new Map([...values].map(([key, record]) => [toEventId(key), record])),
+    // Storage listed these keys, so a missing value is a damaged one.
+    unreadableIds: new Set([...unreadableKeys, ...missingKeys].map(toEventId)),
+  };
+}
+
 /**
  * `records` maps each event id to its record, tombstones included. `unreadableIds` holds the ids
  * whose stored value could not be read; those values are never overwritten.
@@ -99,11 +110,7 @@ export function createEventStore({ storage, clock, idGenerator }) {
       updateRecords,
       removeRecords,
 
-      loadEvents: () =>
-        enqueueAction(async () => {
-          const stored = await readValues(storage, EVENT_KEY_PREFIX, recordSchema);
-          setState({ records: stored.values, unreadableIds: stored.unreadableNames });
-        }),
+      loadEvents: () => enqueueAction(async () => setState(await readRecords(storage))),
 
       /** Resolves to the new records. */
       addEvents: (inputs, onProgress) =>

@@ -16,6 +16,7 @@ export const SETTING_DEFAULTS = {
 };
 
 const SETTING_NAMES = Object.keys(SETTING_DEFAULTS);
+const SETTING_KEYS = SETTING_NAMES.map((name) => SETTING_KEY_PREFIX + name);
 const changesSchema = v.partial(v.strictObject(settingsSchema.entries));
 
 export function toSettingEntries(settings) {
@@ -37,11 +38,12 @@ export function createSettingsStore({ storage }) {
 
     loadSettings: () =>
       enqueueAction(async () => {
-        const { values } = await readValues(storage, SETTING_KEY_PREFIX, v.unknown());
+        const { values } = await readValues(storage, SETTING_KEYS, v.unknown());
+        const getValue = (name) => values.get(SETTING_KEY_PREFIX + name);
         const validNames = SETTING_NAMES.filter((name) =>
-          v.is(settingsSchema.entries[name], values.get(name)),
+          v.is(settingsSchema.entries[name], getValue(name)),
         );
-        setState(Object.fromEntries(validNames.map((name) => [name, values.get(name)])));
+        setState(Object.fromEntries(validNames.map((name) => [name, getValue(name)])));
       }),
 
     updateSettings: (changes) =>
@@ -52,7 +54,7 @@ export function createSettingsStore({ storage }) {
 
     eraseSettings: () =>
       enqueueAction(async () => {
-        await storage.removeItems(SETTING_NAMES.map((name) => SETTING_KEY_PREFIX + name));
+        await storage.removeItems(SETTING_KEYS);
         setState(SETTING_DEFAULTS);
       }),
   }));

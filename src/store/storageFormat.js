@@ -8,25 +8,25 @@ export function encodeValue(data) {
 }
 
 /**
- * Reads every value whose key starts with `keyPrefix`, and validates its `data` with `dataSchema`.
- * Returns `values`, a map from the rest of the key to the data, and `unreadableNames`, the rest of
- * each key whose value is invalid or has another version.
+ * Reads the values of `keys`, and validates their `data` with `dataSchema`. Returns `values`, a map
+ * from key to data, and `unreadableKeys`, whose values are invalid or have another version. A key
+ * without a value is in `missingKeys`.
  */
-export async function readValues(storage, keyPrefix, dataSchema) {
+export async function readValues(storage, keys, dataSchema) {
   const valueSchema = v.pipe(
     v.string(),
     v.parseJson(),
     v.object({ version: v.literal(FORMAT_VERSION), data: dataSchema }),
   );
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
 
   const values = new Map();
-  const unreadableNames = new Set();
+  const unreadableKeys = [];
+  const missingKeys = [];
   for (const [key, text] of await storage.getItems(keys)) {
-    const name = key.slice(keyPrefix.length);
     const result = v.safeParse(valueSchema, text);
-    if (result.success) values.set(name, result.output.data);
-    else unreadableNames.add(name);
+    if (result.success) values.set(key, result.output.data);
+    else if (typeof text === 'string') unreadableKeys.push(key);
+    else missingKeys.push(key);
   }
-  return { values, unreadableNames };
+  return { values, unreadableKeys, missingKeys };
 }

@@ -54,6 +54,7 @@ test('adding past the event limit is refused before any write', async () => {
 });
 
 describe.each([
+  ['missing under a listed key', null],
   ['corrupt', '{"version":1,"da'],
   ['invalid', JSON.stringify({ version: 1, data: createTestRecord({ id: 'lana', date: 'soon' }) })],
   ['from a newer version', JSON.stringify({ version: 2, data: createTestRecord({ id: 'lana' }) })],

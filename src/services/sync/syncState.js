@@ -31,11 +31,9 @@ const INITIAL_STATE = {
 
 /** An unreadable state cannot rule out a change of account, so it counts as a lost link. */
 export async function readSyncState(storage) {
-  const { values, unreadableNames } = await readValues(storage, SYNC_STATE_KEY, stateSchema);
-  if (unreadableNames.size > 0) return { ...INITIAL_STATE, linkStatus: 'lost' };
-
-  const [state = INITIAL_STATE] = values.values();
-  return state;
+  const { values, unreadableKeys } = await readValues(storage, [SYNC_STATE_KEY], stateSchema);
+  if (unreadableKeys.length > 0) return { ...INITIAL_STATE, linkStatus: 'lost' };
+  return values.get(SYNC_STATE_KEY) ?? INITIAL_STATE;
 }
 
 export async function updateSyncState(storage, changes) {
