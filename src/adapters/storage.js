@@ -15,6 +15,10 @@ async function getItems(keys) {
 export const storage = {
   getAllKeys: () => AsyncStorage.getAllKeys(),
   getItems,
-  setItems: (entries) => AsyncStorage.multiSet(entries),
+
+  // `multiSet` throws for an empty list.
+  async setItems(entries) {
+    if (entries.length > 0) await AsyncStorage.multiSet(entries);
+  },
   removeItems: (keys) => AsyncStorage.multiRemove(keys),
 };

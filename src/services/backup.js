@@ -71,8 +71,6 @@ export async function restoreBackup(runtime, backup, onProgress) {
   const getChangedRecords = () => planEventChanges(runtime, backup).map(({ record }) => record);
   const storedRecords = await events.getState().updateRecords(getChangedRecords, onProgress);
 
-  const preferences = await planPreferenceChanges(runtime, backup);
-  // AsyncStorage rejects an empty list of entries.
-  if (Object.keys(preferences).length > 0) await settings.getState().updateSettings(preferences);
+  await settings.getState().updateSettings(await planPreferenceChanges(runtime, backup));
   return storedRecords;
 }

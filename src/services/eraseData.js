@@ -15,8 +15,7 @@ export async function eraseAllData(runtime, { includesICloud }) {
     await stores.settings.getState().eraseSettings();
 
     // Another version of the app may have written keys that no store knows.
-    const remainingKeys = await storage.getAllKeys();
-    if (remainingKeys.length > 0) await storage.removeItems(remainingKeys);
+    await storage.removeItems(await storage.getAllKeys());
     files.deleteSharedFile();
 
     await Promise.all([notifications.rescheduleNotifications(), widgets.updateWidgets()]);

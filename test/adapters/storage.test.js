@@ -26,3 +26,9 @@ test('rejects when a read fails', async () => {
 
   await expect(storage.getItems(['key'])).rejects.toThrow('Database is locked');
 });
+
+test('never passes an empty list to multiSet', async () => {
+  await storage.setItems([]);
+
+  expect(AsyncStorage.multiSet).not.toHaveBeenCalledWith([]);
+});
